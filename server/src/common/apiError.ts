@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { nameSchema } from './namedSchemas.js';
+
+/** The HTTP status of each error code. Clients depend on the codes, so never rename one. */
+const ERROR_STATUSES = {
+  malformed_request: 400,
+  validation_failed: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  route_not_found: 404,
+  id_conflict: 409,
+  payload_too_large: 413,
+  unsupported_media_type: 415,
+  rate_limited: 429,
+  internal_error: 500,
+  database_unavailable: 503,
+
+  invalid_code: 401,
+  mail_unavailable: 503,
+
+  case_not_found: 404,
+  too_far_from_case: 422,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+const errorCodeSchema = nameSchema('ErrorCode', z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]));
+
+export const problemSchema = nameSchema(
+  'Problem',
+  z
+    .object({
+      title: z.string(),
+      status: z.int(),
+      code: errorCodeSchema,
+      detail: z.string().describe('Technical English, not meant for display.'),
+      fieldErrors: z.array(z.object({ field: z.string(), message: z.string() })).optional(),
+      retryAfterS: z.int().optional().describe('Equals the Retry-After header.'),
+    })
+    .describe('RFC 9457 problem details.'),
+);
+
+export type Problem = z.output<typeof problemSchema>;
+type ProblemExtensions = Omit<Problem, 'title' | 'status' | 'code' | 'detail'>;
+
+/** A failure that the error handler sends to the client as a Problem. */
+export class ApiError extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: ErrorCode,
+    detail: string,
+    readonly extensions: ProblemExtensions = {},
+  ) {
+    super(detail);
+    this.status = ERROR_STATUSES[code];
+  }
+}

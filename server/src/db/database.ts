@@ -1,0 +1,53 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { createLogger } from '../common/logger.js';
+import { explainDatabaseError } from './errors.js';
+import type { DB } from './tables.js';
+
+const POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 5000;
+
+/** The pool or a transaction: repository functions accept either. */
+export type Database = Kysely<DB>;
+
+// Every bigint here, such as count(*), is below 2^53.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+/** A pool that replaces lost connections, so that it outlives a PostgreSQL restart. */
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // An error event without a listener ends the process, and the pool listens only to idle clients.
+  pool.on('connect', (client) => {
+    client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost'));
+  });
+  pool.on('error', () => logger.debug('Idle database connection removed from the pool'));
+  return pool;
+}
+
+export function createDatabase(pool: pg.Pool): Database {
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+  });
+}
+
+/** Opens a pool for the duration of `action`, for commands and scripts. */
+export async function runWithDatabase<Result>(
+  databaseUrl: string,
+  action: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  const db = createDatabase(createPool(databaseUrl, createLogger('error')));
+  try {
+    return await action(db);
+  } catch (error) {
+    throw explainDatabaseError(error, databaseUrl);
+  } finally {
+    await db.destroy();
+  }
+}

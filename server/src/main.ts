@@ -1,0 +1,13 @@
+import { createApp } from './app.js';
+import { runEntryPoint } from './common/operatorError.js';
+import { parseConfig } from './config.js';
+import { createDependencies } from './dependencies.js';
+import { startServer, waitForShutdownSignal } from './server.js';
+
+await runEntryPoint(async () => {
+  const shutdownSignal = waitForShutdownSignal();
+  const dependencies = createDependencies(parseConfig(process.env));
+  const server = await startServer(createApp(dependencies), dependencies);
+  await shutdownSignal;
+  await server.stop();
+});

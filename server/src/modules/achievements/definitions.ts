@@ -1,0 +1,103 @@
+import type { AchievementDefinition } from './achievements.schemas.js';
+
+/** In display order. Stored progress refers to `code`, so never rename one. */
+export const ACHIEVEMENT_DEFINITIONS: AchievementDefinition[] = [
+  {
+    code: 'first_found',
+    title: 'First Found',
+    description: 'Mark your first case Found.',
+    metric: 'found',
+    threshold: 1,
+  },
+  {
+    code: 'on_the_trail',
+    title: 'On the Trail',
+    description: 'Mark 5 cases Found.',
+    metric: 'found',
+    threshold: 5,
+  },
+  {
+    code: 'on_a_streak',
+    title: 'On a Streak',
+    description: 'Mark 10 cases Found.',
+    metric: 'found',
+    threshold: 10,
+  },
+  {
+    code: 'legend_tripper',
+    title: 'Legend Tripper',
+    description: 'Mark 25 cases Found.',
+    metric: 'found',
+    threshold: 25,
+  },
+  {
+    code: 'living_legend',
+    title: 'Living Legend',
+    description: 'Mark 100 cases Found.',
+    metric: 'found',
+    threshold: 100,
+  },
+  {
+    code: 'first_trip',
+    title: 'First Trip',
+    description: 'Plan your first trip.',
+    metric: 'trips',
+    threshold: 1,
+  },
+  {
+    code: 'back_roads',
+    title: 'Back Roads',
+    description: 'Plan 5 trips.',
+    metric: 'trips',
+    threshold: 5,
+  },
+  {
+    code: 'long_hauler',
+    title: 'Long Hauler',
+    description: 'Plan 15 trips.',
+    metric: 'trips',
+    threshold: 15,
+  },
+  {
+    code: 'on_the_map',
+    title: 'On the Map',
+    description: 'Have a case you submitted approved.',
+    metric: 'submitted_approved',
+    threshold: 1,
+  },
+  {
+    code: 'storyteller',
+    title: 'Storyteller',
+    description: 'Have 5 of your cases approved.',
+    metric: 'submitted_approved',
+    threshold: 5,
+  },
+  {
+    code: 'lore_keeper',
+    title: 'Lore Keeper',
+    description: 'Have 20 of your cases approved.',
+    metric: 'submitted_approved',
+    threshold: 20,
+  },
+  {
+    code: 'first_word',
+    title: 'First Word',
+    description: 'Post your first comment.',
+    metric: 'comments',
+    threshold: 1,
+  },
+  {
+    code: 'field_notes',
+    title: 'Field Notes',
+    description: 'Post 10 comments.',
+    metric: 'comments',
+    threshold: 10,
+  },
+  {
+    code: 'town_crier',
+    title: 'Town Crier',
+    description: 'Post 50 comments.',
+    metric: 'comments',
+    threshold: 50,
+  },
+];

@@ -1,0 +1,38 @@
+import { ApiError } from '../../common/apiError.js';
+import type { Database } from '../../db/database.js';
+import type { Dependencies } from '../../dependencies.js';
+import { deleteUnapprovedCases } from '../cases/cases.repository.js';
+import { deleteUser, findUserForUpdate, updateUser } from './users.repository.js';
+import type { User } from './users.schemas.js';
+
+/**
+ * Runs `action` in a transaction that holds a lock on the user's row, so that a quota or a count
+ * cannot change between reading it and writing.
+ */
+export function runWithUserLock<Result>(
+  db: Database,
+  userId: string,
+  action: (transaction: Database, user: User) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (transaction) => {
+    const user = requireUser(await findUserForUpdate(transaction, userId));
+    return action(transaction, user);
+  });
+}
+
+export async function renameUser(db: Database, userId: string, displayName: string): Promise<User> {
+  return requireUser(await updateUser(db, userId, { displayName }));
+}
+
+/** Foreign keys delete the user's other rows, and clear `authorId` on the cases that remain. */
+export async function deleteAccount({ db }: Dependencies, userId: string): Promise<void> {
+  await runWithUserLock(db, userId, async (transaction) => {
+    await deleteUnapprovedCases(transaction, userId);
+    await deleteUser(transaction, userId);
+  });
+}
+
+function requireUser(user: User | undefined): User {
+  if (!user) throw new ApiError('unauthenticated', 'The account was deleted during the request');
+  return user;
+}
