@@ -8,6 +8,7 @@ const LAYERS = [
   ['screens'],
   ['components'],
   ['hooks'],
+  ['runtime'],
   ['stores'],
   ['services'],
   ['models', 'utils', 'constants'],

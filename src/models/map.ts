@@ -27,8 +27,16 @@ export interface MapRouteLeg {
 
 export type CameraTarget = { center: Coordinates; zoom?: number } | { bbox: BoundingBox };
 
+export interface MapCamera {
+  /** The middle of the whole map. */
+  center: Coordinates;
+  zoom: number;
+}
+
 export interface MapViewport {
+  /** The whole map, including the parts under the insets. */
   bbox: BoundingBox;
+  /** The middle of the area between the insets. */
   center: Coordinates;
   zoom: number;
 }
@@ -37,6 +45,13 @@ export interface MapViewport {
 export interface MapInsets {
   top: number;
   bottom: number;
+}
+
+/** The map's size in points. */
+export interface MapFrame {
+  width: number;
+  height: number;
+  insets: MapInsets;
 }
 
 export type MapStatus = 'ready' | 'missing_token' | 'tiles_failed';
@@ -62,7 +77,7 @@ export interface MapViewProps {
   routeLegs?: MapRouteLeg[];
   circle?: { center: Coordinates; radiusM: number };
   userPosition?: Coordinates;
-  /** Called once the map has loaded, and whenever the camera has moved. */
+  /** Called on layout and on every frame of a camera move, whatever the status. Debounce it. */
   onViewportChange?: (viewport: MapViewport) => void;
   onPinPress?: (caseId: string) => void;
   /** `bbox` covers every case that the pressed cluster counts. */

@@ -1,0 +1,55 @@
+import { BackgroundLayer, FillLayer, Images, LineLayer, MapView } from '@rnmapbox/maps';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/common/useTheme';
+
+import { MapboxCamera } from './MapboxCamera';
+import { MapboxSource } from './MapboxSource';
+import { toCoordinates } from './mapFeatures';
+import { MAP_IMAGES } from './mapImages';
+import type { MapRendererProps } from './types';
+import { useMapboxEvents } from './useMapboxEvents';
+
+const LIGHT_STYLE_URL = 'mapbox://styles/mapbox/light-v11';
+const DARK_STYLE_URL = 'mapbox://styles/mapbox/dark-v11';
+const LOGO_WIDTH = 88;
+
+export function MapboxRenderer(props: MapRendererProps): ReactElement {
+  const { camera, sources, bottomInset, isInteractive, onPress } = props;
+  const { colors, isDark } = useTheme();
+  const events = useMapboxEvents(props);
+  const ornamentBottom = bottomInset + spacing.sm;
+
+  return (
+    <MapView
+      style={StyleSheet.absoluteFill}
+      styleURL={isDark ? DARK_STYLE_URL : LIGHT_STYLE_URL}
+      // utils/mapCamera assumes these three.
+      projection="mercator"
+      rotateEnabled={false}
+      pitchEnabled={false}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      requestDisallowInterceptTouchEvent={isInteractive}
+      // Android's SurfaceView ignores rounded corners and screen transitions.
+      surfaceView={false}
+      scaleBarEnabled={false}
+      logoPosition={{ bottom: ornamentBottom, left: spacing.md }}
+      attributionPosition={{ bottom: ornamentBottom, left: spacing.md + LOGO_WIDTH }}
+      onPress={({ geometry }) => onPress(toCoordinates(geometry.coordinates), [])}
+      {...events}
+    >
+      <MapboxCamera camera={camera} />
+      <Images images={MAP_IMAGES} />
+      <BackgroundLayer id="land" existing style={{ backgroundColor: colors.mapLand }} />
+      <FillLayer id="water" existing style={{ fillColor: colors.mapWater }} />
+      <LineLayer id="waterway" existing style={{ lineColor: colors.mapWater }} />
+      <LineLayer id="admin-1-boundary" existing style={{ lineColor: colors.mapBorder }} />
+      {sources.map((source) => (
+        <MapboxSource key={source.id} source={source} onPress={onPress} />
+      ))}
+    </MapView>
+  );
+}

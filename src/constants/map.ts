@@ -1,0 +1,13 @@
+export const MIN_ZOOM = 1;
+export const MAX_ZOOM = 18;
+
+/** The zoom of an initial camera target that names none. */
+export const DEFAULT_ZOOM = 9;
+
+/** The closest that the camera gets to fit a bounding box, which may be a single point. */
+export const MAX_FIT_ZOOM = 15;
+
+/** Markers within this many points of each other merge into one cluster. */
+export const CLUSTER_RADIUS = 40;
+
+export const CAMERA_EASE_DURATION_MS = 500;
