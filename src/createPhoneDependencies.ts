@@ -1,0 +1,18 @@
+import { createMMKV } from 'react-native-mmkv';
+
+import { createMapboxView } from '@/components/mapView/createMapboxView';
+import type { AppDependencies } from '@/models/dependencies';
+import { expoLocation } from '@/services/location/expoLocation';
+import { createDeviceNetwork } from '@/services/network/deviceNetwork';
+import { secureTokenStore } from '@/services/storage/secureTokenStore';
+
+export function createPhoneDependencies(apiUrl: string): AppDependencies {
+  return {
+    apiUrl,
+    MapView: createMapboxView(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
+    storage: createMMKV(),
+    tokenStore: secureTokenStore,
+    location: expoLocation,
+    network: createDeviceNetwork(),
+  };
+}
