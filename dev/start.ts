@@ -1,19 +1,23 @@
+import { existsSync } from 'node:fs';
+
 import concurrently from 'concurrently';
 
-const PORT = process.env.PORT ?? '4000';
-const APP_PORT = process.env.APP_PORT ?? '8081';
+// Expo would look for this file in dev/, its project root here.
+if (existsSync('.env')) process.loadEnvFile('.env');
+
+const serverPort = process.env.PORT ?? '4000';
+const appPort = process.env.APP_PORT ?? '8081';
 
 const { result } = concurrently(
   [
-    { command: 'npm --silent --prefix server run dev', env: { PORT } },
+    { command: 'npm --silent --prefix server run dev', env: { PORT: serverPort } },
     {
-      // --offline skips the requests to Expo's own services, so no Expo account is needed.
-      command: `expo start dev --dev-client --offline --port ${APP_PORT}`,
-      env: { EXPO_PUBLIC_DEV_API_PORT: PORT },
+      command: `npm --silent run dev:app -- --port ${appPort}`,
+      env: { EXPO_PUBLIC_DEV_API_PORT: serverPort },
     },
   ],
   // Raw output leaves the terminal to Expo, which needs it for its QR code and key commands.
-  { raw: true, killOthersOn: ['success', 'failure'] },
+  { raw: true, killOthersOn: ['success', 'failure'], successCondition: 'first' },
 );
 
 // The command that failed has already printed its error.

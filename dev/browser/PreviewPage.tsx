@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import type { LocationPermission } from '@/models/geo';
+
+import { NETWORK_MODES } from '../simulation/deviceConditions';
+import { PositionControl } from './PositionControl';
+import { previewConditions } from './previewConditions';
+import { RadioGroup } from './RadioGroup';
+
+const PERMISSIONS: LocationPermission[] = ['undetermined', 'denied', 'approximate', 'precise'];
+
+function reinstallApp(): void {
+  localStorage.clear();
+  window.location.assign('/');
+}
+
+export function PreviewPage(): ReactElement {
+  const conditions = useStore(previewConditions);
+
+  return (
+    <main className="preview">
+      {/* In its own window, the app's dimensions, modals and sheets are those of a phone. */}
+      <iframe title="Lorepike" src={window.location.href} />
+      <aside>
+        <h1>Lorepike preview</h1>
+        <p>These controls stand in for the phone.</p>
+        <PositionControl />
+        <RadioGroup
+          label="Location permission"
+          options={PERMISSIONS}
+          value={conditions.permission}
+          onChange={(permission) => previewConditions.setState({ permission })}
+        />
+        <RadioGroup
+          label="Network"
+          options={NETWORK_MODES}
+          value={conditions.network}
+          onChange={(network) => previewConditions.setState({ network })}
+        />
+        <button onClick={reinstallApp}>Reinstall the app</button>
+        <small>Map data: US Census Bureau, Natural Earth, GeoNames (CC BY 4.0)</small>
+      </aside>
+    </main>
+  );
+}
