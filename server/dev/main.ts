@@ -3,6 +3,7 @@ import { parseConfig } from '../src/config.js';
 import { migrateDatabase } from '../src/db/migrate.js';
 import { createDependencies, type Dependencies } from '../src/dependencies.js';
 import { startServer, waitForShutdownSignal } from '../src/server.js';
+import { seedBundledData } from './bundledData.js';
 import { createDatabaseIfMissing } from './databases.js';
 import { createDevApp } from './devApp.js';
 import { DEV_USERS, seedDevUsers } from './devUsers.js';
@@ -12,6 +13,7 @@ import { startSmtpInbox } from './smtpInbox.js';
 async function prepareDatabase({ config, db }: Dependencies): Promise<void> {
   await createDatabaseIfMissing(config.DATABASE_URL);
   await migrateDatabase(config.DATABASE_URL);
+  await seedBundledData(db);
   await seedDevUsers(db);
 }
 

@@ -1,5 +1,6 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { parseEnv } from 'node:util';
 import type { Environment } from '../src/config.js';
 
 const ENV_FILE_PATH = fileURLToPath(new URL('../../.env', import.meta.url));
@@ -16,6 +17,6 @@ export const DEV_SETTINGS = {
 
 /** Returns process.env, with unset variables filled from the repository's .env if there is one. */
 export function loadEnvironment(): Environment {
-  if (existsSync(ENV_FILE_PATH)) process.loadEnvFile(ENV_FILE_PATH);
-  return process.env;
+  if (!existsSync(ENV_FILE_PATH)) return process.env;
+  return { ...parseEnv(readFileSync(ENV_FILE_PATH, 'utf8')), ...process.env };
 }

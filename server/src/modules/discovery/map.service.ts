@@ -1,0 +1,41 @@
+import type { Database } from '../../db/database.js';
+import type { CaseCluster, MapMarkers, MapQuery } from './discovery.schemas.js';
+import {
+  findCasesInBox,
+  findOccupiedCells,
+  findOneCasePerCell,
+  type OccupiedCell,
+} from './map.repository.js';
+import { chooseGrid, getCellBounds, isCellInside } from './mapGrid.js';
+
+/**
+ * Returns a pin for each case if `bbox` holds at most `limit`. Otherwise returns a marker for each
+ * occupied cell, and the counts are exact for `bbox` widened to whole cells.
+ */
+export async function getMapMarkers(
+  db: Database,
+  { bbox, limit, ...filter }: MapQuery,
+): Promise<MapMarkers> {
+  const grid = chooseGrid(bbox, limit);
+  const cells = await findOccupiedCells(db, grid, filter);
+
+  const minCaseCount = cells
+    .filter((cell) => isCellInside(cell, grid.level, bbox))
+    .reduce((total, cell) => total + cell.caseCount, 0);
+  if (minCaseCount <= limit) {
+    const pins = await findCasesInBox(db, bbox, filter, limit + 1);
+    if (pins.length <= limit) return { pins, clusters: [] };
+  }
+
+  const singleCaseCells = cells.filter((cell) => cell.caseCount === 1);
+  return {
+    pins: await findOneCasePerCell(db, singleCaseCells, grid.level, filter),
+    clusters: cells.filter((cell) => cell.caseCount > 1).map((cell) => toCluster(cell, grid.level)),
+  };
+}
+
+function toCluster(cell: OccupiedCell, level: number): CaseCluster {
+  const { lat, lng, caseCount, category } = cell;
+  const { west, south, east, north } = getCellBounds(cell, level);
+  return { lat, lng, caseCount, category, bbox: [west, south, east, north] };
+}
