@@ -1,14 +1,23 @@
 import type { Route } from './http/defineRoute.js';
 import { achievementRoutes } from './modules/achievements/achievements.routes.js';
+import { authRoutes } from './modules/auth/auth.routes.js';
 import { caseRoutes } from './modules/cases/cases.routes.js';
+import { discoveryRoutes } from './modules/discovery/discovery.routes.js';
+import { foundRoutes } from './modules/found/found.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
+import { saveRoutes } from './modules/saves/saves.routes.js';
+import { searchRoutes } from './modules/search/search.routes.js';
 import { userRoutes } from './modules/users/users.routes.js';
 
 /** Every route, in matching order: a fixed path under /cases must precede `caseRoutes`. */
 export const routes: Route[] = [
   ...healthRoutes,
-  // Holds GET /cases/:id.
+  ...discoveryRoutes,
+  ...searchRoutes,
   ...caseRoutes,
+  ...authRoutes,
   ...userRoutes,
+  ...saveRoutes,
+  ...foundRoutes,
   ...achievementRoutes,
 ];

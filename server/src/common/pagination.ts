@@ -1,3 +1,4 @@
+import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
 import { z } from 'zod';
 import { idSchema, timestampInputSchema } from './schemas.js';
 
@@ -34,7 +35,26 @@ export const timeCursorSchema = createCursorSchema(
   z.object({ time: timestampInputSchema, id: idSchema }),
 );
 
+export const timeCursorQuerySchema = z.object({ cursor: timeCursorSchema });
+
 export type TimeCursor = NonNullable<z.output<typeof timeCursorSchema>>;
+
+/** Orders `query` by the two columns, descending, and keeps the `pageSize + 1` rows after `cursor`. */
+export function paginateNewestFirst<Tables, Table extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  [timeColumn, idColumn]: [StringReference<Tables, Table>, StringReference<Tables, Table>],
+  cursor: TimeCursor | undefined,
+  pageSize: number,
+): SelectQueryBuilder<Tables, Table, Row> {
+  const time = sql.ref(timeColumn);
+  const id = sql.ref(idColumn);
+  const firstPage = query
+    .orderBy(time, 'desc')
+    .orderBy(id, 'desc')
+    .limit(pageSize + 1);
+  if (!cursor) return firstPage;
+  return firstPage.where(sql<boolean>`(${time}, ${id}) < (${cursor.time}, ${cursor.id})`);
+}
 
 /** Builds a page from a query limited to `pageSize + 1` rows; the extra row signals a next page. */
 export function createPage<Item>(

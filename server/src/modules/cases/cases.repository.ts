@@ -23,6 +23,22 @@ export async function findCase(db: Database, caseId: string): Promise<Case | und
   return row && toCase(row);
 }
 
+export async function isSavedOrFound(
+  db: Database,
+  caseId: string,
+  userId: string,
+): Promise<boolean> {
+  const save = db
+    .selectFrom('savedCases')
+    .select('caseId')
+    .where((eb) => eb.and({ caseId, userId }));
+  const mark = db
+    .selectFrom('foundMarks')
+    .select('caseId')
+    .where((eb) => eb.and({ caseId, userId }));
+  return (await save.union(mark).executeTakeFirst()) !== undefined;
+}
+
 export async function deleteUnapprovedCases(db: Database, authorId: string): Promise<void> {
   await db
     .deleteFrom('cases')

@@ -1,0 +1,55 @@
+import {
+  createPage,
+  paginateNewestFirst,
+  type Page,
+  type TimeCursor,
+} from '../../common/pagination.js';
+import type { Database } from '../../db/database.js';
+import type { FoundMarks } from '../../db/tables.js';
+import { toCase } from '../cases/cases.mapper.js';
+import { selectCases } from '../cases/cases.repository.js';
+import type { FoundMark } from './found.schemas.js';
+
+const PAGE_SIZE = 100;
+
+export async function insertFoundMark(db: Database, row: FoundMarks): Promise<void> {
+  await db.insertInto('foundMarks').values(row).execute();
+}
+
+export async function findFoundTime(
+  db: Database,
+  userId: string,
+  caseId: string,
+): Promise<Date | undefined> {
+  const row = await db
+    .selectFrom('foundMarks')
+    .select('foundAt')
+    .where('userId', '=', userId)
+    .where('caseId', '=', caseId)
+    .executeTakeFirst();
+  return row?.foundAt;
+}
+
+export async function countFoundMarks(db: Database, userId: string): Promise<number> {
+  const { markCount } = await db
+    .selectFrom('foundMarks')
+    .select(db.fn.countAll<number>().as('markCount'))
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  return markCount;
+}
+
+export async function findFoundMarks(
+  db: Database,
+  userId: string,
+  cursor: TimeCursor | undefined,
+): Promise<Page<FoundMark>> {
+  const rows = await selectCases(db)
+    .innerJoin('foundMarks', 'foundMarks.caseId', 'cases.id')
+    .select('foundAt')
+    .where('foundMarks.userId', '=', userId)
+    .$call((query) => paginateNewestFirst(query, ['foundAt', 'caseId'], cursor, PAGE_SIZE))
+    .execute();
+  const marks = rows.map((row) => ({ caseId: row.id, foundAt: row.foundAt, case: toCase(row) }));
+  return createPage(marks, PAGE_SIZE, ({ foundAt, caseId }) => ({ time: foundAt, id: caseId }));
+}
