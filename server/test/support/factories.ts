@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Insertable } from 'kysely';
 import type { Coordinates } from '../../src/common/schemas.js';
 import type { Database } from '../../src/db/database.js';
-import type { Cases, Users } from '../../src/db/tables.js';
+import type { Cases, Places, Users } from '../../src/db/tables.js';
 import { createSession } from '../../src/modules/auth/sessions.service.js';
 import { toUser } from '../../src/modules/users/users.repository.js';
 
@@ -13,6 +13,7 @@ export const TEST_POINT = { lat: 38.8445, lng: -82.1371 };
 
 export type UserOverrides = Partial<Insertable<Users>> & { isPremium?: boolean };
 export type CaseOverrides = Partial<Insertable<Cases>>;
+export type PlaceOverrides = Partial<Insertable<Places>>;
 
 export function offsetNorth({ lat, lng }: Coordinates, distanceM: number) {
   return { lat: lat + distanceM / METERS_PER_DEGREE_OF_LATITUDE, lng };
@@ -49,6 +50,13 @@ export function createTestCase(db: Database, overrides: CaseOverrides = {}) {
 /** Creates one case for each item of `overridesList`, in one statement. */
 export function createTestCases(db: Database, overridesList: CaseOverrides[]) {
   return db.insertInto('cases').values(overridesList.map(buildCaseRow)).returningAll().execute();
+}
+
+/** Creates one place, by default a town, for each item of `overridesList`. */
+export function createTestPlaces(db: Database, overridesList: PlaceOverrides[]) {
+  const defaults = { kind: 'town', name: 'Point Pleasant', state: 'WV', population: 4000 } as const;
+  const rows = overridesList.map((overrides) => ({ ...defaults, ...TEST_POINT, ...overrides }));
+  return db.insertInto('places').values(rows).returningAll().execute();
 }
 
 function buildCaseRow(overrides: CaseOverrides): Insertable<Cases> {
