@@ -20,6 +20,22 @@ const ERROR_STATUSES = {
 
   case_not_found: 404,
   too_far_from_case: 422,
+
+  access_point_too_far: 422,
+  pending_limit_reached: 422,
+
+  photo_not_found: 404,
+  photo_too_large: 413,
+  invalid_photo: 415,
+  photo_unavailable: 422,
+  photo_storage_unavailable: 503,
+
+  account_suspended: 403,
+  comment_not_found: 404,
+  user_not_found: 404,
+  already_decided: 409,
+  case_changed: 409,
+  moderator_not_suspendable: 422,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -2,6 +2,7 @@ import { ApiError } from '../../common/apiError.js';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { deleteUnapprovedCases } from '../cases/cases.repository.js';
+import { deleteOrphanedPhotos } from '../photos/photoCleanup.service.js';
 import { deleteUser, findUserForUpdate, updateUser } from './users.repository.js';
 import type { User } from './users.schemas.js';
 
@@ -25,11 +26,12 @@ export async function renameUser(db: Database, userId: string, displayName: stri
 }
 
 /** Foreign keys delete the user's other rows, and clear `authorId` on the cases that remain. */
-export async function deleteAccount({ db }: Dependencies, userId: string): Promise<void> {
-  await runWithUserLock(db, userId, async (transaction) => {
+export async function deleteAccount(dependencies: Dependencies, userId: string): Promise<void> {
+  await runWithUserLock(dependencies.db, userId, async (transaction) => {
     await deleteUnapprovedCases(transaction, userId);
     await deleteUser(transaction, userId);
   });
+  await deleteOrphanedPhotos(dependencies);
 }
 
 function requireUser(user: User | undefined): User {

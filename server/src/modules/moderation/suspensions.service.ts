@@ -1,0 +1,39 @@
+import { ApiError } from '../../common/apiError.js';
+import type { Database } from '../../db/database.js';
+import { findUserForUpdate, updateUser } from '../users/users.repository.js';
+import type { User } from '../users/users.schemas.js';
+import { runWithUserLock } from '../users/users.service.js';
+import { recordModerationAction } from './actionLog.repository.js';
+
+/** `runWithUserLock` for posting and reporting, which a suspended user may not do. */
+export function runAsContributor<Result>(
+  db: Database,
+  userId: string,
+  action: (transaction: Database, user: User) => Promise<Result>,
+): Promise<Result> {
+  return runWithUserLock(db, userId, (transaction, user) => {
+    if (user.isSuspended) throw new ApiError('account_suspended', 'The caller is suspended');
+    return action(transaction, user);
+  });
+}
+
+export function setSuspension(
+  db: Database,
+  moderatorId: string,
+  userId: string,
+  isSuspended: boolean,
+): Promise<void> {
+  return db.transaction().execute(async (transaction) => {
+    const user = await findUserForUpdate(transaction, userId);
+    if (!user) throw new ApiError('user_not_found', `No user has id ${userId}`);
+    if (isSuspended && user.role === 'moderator') {
+      throw new ApiError('moderator_not_suspendable', `User ${userId} has the moderator role`);
+    }
+    if (user.isSuspended === isSuspended) {
+      throw new ApiError('already_decided', `isSuspended is already ${isSuspended}`);
+    }
+    await updateUser(transaction, userId, { suspendedAt: isSuspended ? new Date() : null });
+    const type = isSuspended ? 'suspend_user' : 'reinstate_user';
+    await recordModerationAction(transaction, { type, moderatorId, userId });
+  });
+}

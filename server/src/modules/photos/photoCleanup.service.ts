@@ -1,0 +1,26 @@
+import type { Dependencies } from '../../dependencies.js';
+import { deletePhotoFiles } from './photoFiles.js';
+import { deletePhoto, findOrphanedPhotoIds, orphanUnattachedPhotos } from './photos.repository.js';
+
+const UNATTACHED_PHOTO_LIFETIME_MS = 24 * 60 * 60 * 1000;
+
+export async function deleteExpiredPhotos(dependencies: Dependencies): Promise<void> {
+  const createdBefore = new Date(Date.now() - UNATTACHED_PHOTO_LIFETIME_MS);
+  await orphanUnattachedPhotos(dependencies.db, createdBefore);
+  await deleteOrphanedPhotos(dependencies);
+}
+
+/**
+ * Deletes each photo that has neither an owner nor a case. A photo whose files cannot be deleted
+ * keeps its row, so that the next call tries again.
+ */
+export async function deleteOrphanedPhotos({ db, config, logger }: Dependencies): Promise<void> {
+  for (const photoId of await findOrphanedPhotoIds(db)) {
+    try {
+      await deletePhotoFiles(config.PHOTO_DIRECTORY, photoId);
+      await deletePhoto(db, photoId);
+    } catch (error) {
+      logger.error({ err: error, photoId }, 'Photo deletion failed');
+    }
+  }
+}

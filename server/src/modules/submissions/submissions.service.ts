@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { ApiError } from '../../common/apiError.js';
+import type { TimeCursor } from '../../common/pagination.js';
+import type { Database } from '../../db/database.js';
+import type { Case } from '../cases/cases.schemas.js';
+import { createCaseNotFoundError, getVisibleCase } from '../cases/cases.service.js';
+import { runAsContributor } from '../moderation/suspensions.service.js';
+import { runWithUserLock } from '../users/users.service.js';
+import { createCaseFromForm, updateCaseFromForm } from './caseForm.service.js';
+import {
+  countSubmissions,
+  deleteCase,
+  findCaseForUpdate,
+  findSubmissions,
+  updateCase,
+  type StoredCase,
+} from './submissions.repository.js';
+import {
+  MAX_PENDING_COUNT,
+  type CaseForm,
+  type NewSubmission,
+  type SubmissionPage,
+} from './submissions.schemas.js';
+
+export async function listSubmissions(
+  db: Database,
+  userId: string,
+  cursor: TimeCursor | undefined,
+): Promise<SubmissionPage> {
+  return {
+    ...(await findSubmissions(db, userId, cursor)),
+    pendingCount: await countSubmissions(db, userId, 'pending'),
+    maxPendingCount: MAX_PENDING_COUNT,
+  };
+}
+
+export function submitCase(
+  db: Database,
+  authorId: string,
+  { id = randomUUID(), ...form }: NewSubmission,
+): Promise<Case> {
+  return runAsContributor(db, authorId, async (transaction, author) => {
+    const stored = await findCaseForUpdate(transaction, id);
+    if (stored?.authorId !== authorId) {
+      await checkPendingQuota(transaction, authorId);
+      await createCaseFromForm(transaction, form, authorId, { id, authorId, source: 'submitted' });
+    } else if (stored.status === 'pending') {
+      // After a lost reply, the author may have edited the form before sending it again.
+      await updateCaseFromForm(transaction, stored, form, authorId);
+    }
+    return getVisibleCase(transaction, id, author);
+  });
+}
+
+/** Edits a pending case, or edits a rejected one and puts it at the end of the queue. */
+export function editSubmission(
+  db: Database,
+  authorId: string,
+  caseId: string,
+  form: CaseForm,
+): Promise<Case> {
+  return runAsContributor(db, authorId, async (transaction, author) => {
+    const stored = await lockEditableSubmission(transaction, authorId, caseId);
+    await updateCaseFromForm(transaction, stored, form, authorId);
+    if (stored.status === 'rejected') {
+      await checkPendingQuota(transaction, authorId);
+      await updateCase(transaction, caseId, {
+        status: 'pending',
+        rejectReason: null,
+        createdAt: new Date(),
+      });
+    }
+    return getVisibleCase(transaction, caseId, author);
+  });
+}
+
+export function withdrawSubmission(db: Database, authorId: string, caseId: string): Promise<void> {
+  return runWithUserLock(db, authorId, async (transaction) => {
+    await lockEditableSubmission(transaction, authorId, caseId);
+    await deleteCase(transaction, caseId);
+  });
+}
+
+async function lockEditableSubmission(
+  transaction: Database,
+  authorId: string,
+  caseId: string,
+): Promise<StoredCase> {
+  const stored = await findCaseForUpdate(transaction, caseId);
+  if (stored?.authorId !== authorId) throw createCaseNotFoundError(caseId);
+  if (stored.status !== 'pending' && stored.status !== 'rejected') {
+    throw new ApiError('already_decided', `Case ${caseId} has status ${stored.status}`);
+  }
+  return stored;
+}
+
+async function checkPendingQuota(transaction: Database, authorId: string): Promise<void> {
+  if ((await countSubmissions(transaction, authorId, 'pending')) >= MAX_PENDING_COUNT) {
+    throw new ApiError(
+      'pending_limit_reached',
+      `A user may have at most ${MAX_PENDING_COUNT} pending cases`,
+    );
+  }
+}
