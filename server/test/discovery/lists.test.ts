@@ -1,0 +1,94 @@
+import { describe, expect, it } from 'vitest';
+import { createTestCases, offsetNorth, TEST_POINT } from '../support/factories.js';
+import { fetchPages } from '../support/pagination.js';
+import { setUpTestServer } from '../support/setUp.js';
+
+const { api, db } = await setUpTestServer();
+
+const NEARBY_URL = `/cases/nearby?lat=${TEST_POINT.lat}&lng=${TEST_POINT.lng}&radiusMi=10`;
+const IN_VIEW_URL = '/cases/in-view?bbox=-83,38,-81,40';
+
+async function getTitles(url) {
+  const response = await api.get(url).expect(200);
+  return response.body.items.map((item) => item.title);
+}
+
+describe('GET /cases/nearby', () => {
+  it('returns the cases within radiusMi, sorted by distanceM', async () => {
+    const distancesM = [9000, 16_094, 1000, 16_093];
+    await createTestCases(
+      db,
+      distancesM.map((distanceM) => offsetNorth(TEST_POINT, distanceM)),
+    );
+
+    const response = await api.get(NEARBY_URL);
+
+    expect(response.body.items.map((item) => Math.round(item.distanceM))).toEqual([
+      1000, 9000, 16_093,
+    ]);
+  });
+
+  it('returns no nextCursor when only cases outside radiusMi remain', async () => {
+    await createTestCases(db, [...Array(50).fill({}), offsetNorth(TEST_POINT, 20_000)]);
+
+    const response = await api.get(NEARBY_URL);
+
+    expect(response.body.nextCursor).toBeNull();
+  });
+});
+
+describe('GET /cases/in-view', () => {
+  it('returns the cases in bbox, nearest its center first', async () => {
+    await createTestCases(db, [
+      { title: 'Corner', lat: 40, lng: -81 },
+      { title: 'Outside', lat: 40.000001, lng: -82 },
+      { title: 'Center', lat: 39, lng: -82 },
+      { title: 'Midway', lat: 39, lng: -82.5 },
+    ]);
+
+    expect(await getTitles(IN_VIEW_URL)).toEqual(['Center', 'Midway', 'Corner']);
+  });
+
+  it('measures from the center across the antimeridian', async () => {
+    const longitudes = [173.2, -176.6, -152.4, 179.5, -170];
+    await createTestCases(
+      db,
+      longitudes.map((lng) => ({ title: `${lng}`, lat: 55, lng })),
+    );
+
+    const titles = await getTitles('/cases/in-view?bbox=170,50,-165,60');
+
+    expect(titles).toEqual(['-176.6', '179.5', '-170', '173.2']);
+  });
+});
+
+describe.each([NEARBY_URL, IN_VIEW_URL])('GET %s', (url) => {
+  it('pages through cases at the same coordinates without a gap or a repeat', async () => {
+    const rows = await createTestCases(db, Array(120).fill({}));
+
+    const pages = await fetchPages(() => api.get(url));
+
+    expect(pages.map((page) => page.length)).toEqual([50, 50, 20]);
+    expect(pages.flat().map((item) => item.id)).toEqual(rows.map((row) => row.id).sort());
+  });
+
+  it('omits pending, rejected and unpublished cases', async () => {
+    await createTestCases(db, [
+      { status: 'pending' },
+      { status: 'rejected' },
+      { status: 'unpublished' },
+    ]);
+
+    expect(await getTitles(url)).toEqual([]);
+  });
+
+  it('filters by categories and accessType', async () => {
+    await createTestCases(db, [
+      { title: 'Match', category: 'uap', accessType: 'any_time' },
+      { category: 'uap', accessType: 'ticketed' },
+      { category: 'cryptid', accessType: 'any_time' },
+    ]);
+
+    expect(await getTitles(`${url}&categories=uap&accessType=any_time`)).toEqual(['Match']);
+  });
+});
