@@ -2,12 +2,15 @@ import type { Insertable } from 'kysely';
 import type { Database } from '../src/db/database.js';
 import type { Users } from '../src/db/tables.js';
 
+const PLAN_EXPIRY = new Date('2099-12-31T12:00:00Z');
+
 export const DEV_USERS: Insertable<Users>[] = [
   { email: 'free@lorepike.test', displayName: 'Free Explorer' },
   {
     email: 'premium@lorepike.test',
     displayName: 'Premium Explorer',
-    premiumExpiresAt: new Date('2099-12-31T12:00:00Z'),
+    premiumExpiresAt: PLAN_EXPIRY,
+    complimentaryExpiresAt: PLAN_EXPIRY,
   },
   { email: 'moderator@lorepike.test', displayName: 'Moderator', role: 'moderator' },
 ];

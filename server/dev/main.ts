@@ -7,6 +7,7 @@ import { seedBundledData } from './bundledData.js';
 import { createDatabaseIfMissing } from './databases.js';
 import { createDevApp } from './devApp.js';
 import { DEV_USERS, seedDevUsers } from './devUsers.js';
+import { fakeReceiptVerifier } from './fakeReceiptVerifier.js';
 import { DEV_SETTINGS, loadEnvironment } from './settings.js';
 import { startSmtpInbox } from './smtpInbox.js';
 
@@ -22,7 +23,7 @@ await runEntryPoint(async () => {
     console.log(`Sign-in code for ${recipient}: ${code}`);
   });
   const config = parseConfig(loadEnvironment(), { ...DEV_SETTINGS, SMTP_URL: inbox.url });
-  const dependencies = createDependencies(config);
+  const dependencies = { ...createDependencies(config), receiptVerifier: fakeReceiptVerifier };
   await prepareDatabase(dependencies);
 
   const server = await startServer(createDevApp(dependencies), dependencies);

@@ -1,5 +1,7 @@
 import { Command } from 'commander';
 import { runEntryPoint } from '../common/operatorError.js';
+import { grantPremiumCommand } from './commands/grantPremium.js';
+import { importRoadsCommand } from './commands/importRoads.js';
 import { migrateCommand } from './commands/migrate.js';
 import { seedDatabaseCommand } from './commands/seedDatabase.js';
 import { setRoleCommand } from './commands/setRole.js';
@@ -9,5 +11,7 @@ const program = new Command('admin').description('Operate the Lorepike database 
 program.addCommand(migrateCommand);
 program.addCommand(seedDatabaseCommand);
 program.addCommand(setRoleCommand);
+program.addCommand(grantPremiumCommand);
+program.addCommand(importRoadsCommand);
 
 await runEntryPoint(() => program.parseAsync());

@@ -36,6 +36,20 @@ const ERROR_STATUSES = {
   already_decided: 409,
   case_changed: 409,
   moderator_not_suspendable: 422,
+
+  trip_not_found: 404,
+  stale_version: 409,
+  duplicate_stop: 409,
+  trip_stop_limit: 422,
+  not_enough_cases: 422,
+
+  premium_required: 403,
+  free_trip_limit: 403,
+  free_stop_limit: 403,
+  invalid_receipt: 422,
+
+  download_area_limit: 422,
+  download_case_limit: 422,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -15,10 +15,10 @@ export type Database = Kysely<DB>;
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 /** A pool that replaces lost connections, so that it outlives a PostgreSQL restart. */
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+export function createPool(databaseUrl: string, logger: Logger, size: number = POOL_SIZE): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    max: POOL_SIZE,
+    max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
   });

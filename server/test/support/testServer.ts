@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Express } from 'express';
 import supertest from 'supertest';
+import { fakeReceiptVerifier } from '../../dev/fakeReceiptVerifier.js';
 import { DEV_SETTINGS } from '../../dev/settings.js';
 import { startSmtpInbox, type ReceivedMail } from '../../dev/smtpInbox.js';
 import { createApp } from '../../src/app.js';
@@ -32,7 +33,11 @@ export async function startTestServer(databaseUrl: string, options: TestServerOp
     SMTP_URL: inbox.url,
     PHOTO_DIRECTORY: photoDirectory,
   });
-  const dependencies = { ...createDependencies(config), ...options.dependencies };
+  const dependencies = {
+    ...createDependencies(config),
+    receiptVerifier: fakeReceiptVerifier,
+    ...options.dependencies,
+  };
   const server = await startServer((options.createApp ?? createApp)(dependencies), dependencies);
   const url = `http://${config.HOST}:${server.port}`;
 

@@ -1,0 +1,150 @@
+import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import {
+  createPage,
+  paginateNewestFirst,
+  type Page,
+  type TimeCursor,
+} from '../../common/pagination.js';
+import type { Database } from '../../db/database.js';
+import type { DB, Trips } from '../../db/tables.js';
+import { toCase } from '../cases/cases.mapper.js';
+import { selectCases } from '../cases/cases.repository.js';
+import type { Case } from '../cases/cases.schemas.js';
+import { tripEndpointSchema, tripRouteSchema, type Trip, type TripRoute } from './trips.schemas.js';
+
+const PAGE_SIZE = 20;
+
+export interface CachedRoute {
+  route: TripRoute;
+  /** A hash of the inputs that `route` was calculated from. */
+  routeKey: string;
+}
+
+export type TripRecord = Omit<Trip, keyof TripRoute | 'stopIds'> & CachedRoute;
+
+type TripRow = Selectable<Trips> & { stopIds: string[] };
+
+export async function findTrip(
+  db: Database,
+  ownerId: string,
+  tripId: string,
+): Promise<TripRecord | undefined> {
+  const rows = await selectTrips(db, ownerId).where('id', '=', tripId).execute();
+  const [trip] = await toTripRecords(db, rows);
+  return trip;
+}
+
+export async function findTrips(
+  db: Database,
+  ownerId: string,
+  cursor: TimeCursor | undefined,
+): Promise<Page<TripRecord>> {
+  const rows = await selectTrips(db, ownerId)
+    .$call((query) => paginateNewestFirst(query, ['updatedAt', 'id'], cursor, PAGE_SIZE))
+    .execute();
+  const records = await toTripRecords(db, rows);
+  return createPage(records, PAGE_SIZE, ({ updatedAt, id }) => ({ time: updatedAt, id }));
+}
+
+export async function countTrips(db: Database, ownerId: string): Promise<number> {
+  const { tripCount } = await db
+    .selectFrom('trips')
+    .select((eb) => eb.fn.countAll<number>().as('tripCount'))
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirstOrThrow();
+  return tripCount;
+}
+
+/** Returns cases of any status. */
+export async function findCasesById(db: Database, caseIds: string[]): Promise<Map<string, Case>> {
+  const rows = await selectCases(db)
+    .where('cases.id', '=', sql<string>`ANY(${caseIds})`)
+    .execute();
+  return new Map(rows.map((row) => [row.id, toCase(row)]));
+}
+
+/** Returns false, and writes nothing, if the id is taken. */
+export async function insertTrip(
+  transaction: Database,
+  { stops, ...columns }: TripRecord,
+): Promise<boolean> {
+  const row = await transaction
+    .insertInto('trips')
+    .values(columns)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (row) await replaceStops(transaction, row.id, stops);
+  return row !== undefined;
+}
+
+/** Returns false, and writes nothing, unless the stored trip has `expectedVersion`. */
+export async function replaceTrip(
+  transaction: Database,
+  { id, stops, ...columns }: TripRecord,
+  expectedVersion: number,
+): Promise<boolean> {
+  const row = await transaction
+    .updateTable('trips')
+    .set(columns)
+    .where('id', '=', id)
+    .where('version', '=', expectedVersion)
+    .returning('id')
+    .executeTakeFirst();
+  if (row) await replaceStops(transaction, id, stops);
+  return row !== undefined;
+}
+
+/** Is not an edit: keeps the version, and writes nothing if an edit came first. */
+export async function updateCachedRoute(
+  db: Database,
+  { id, version, route, routeKey }: TripRecord,
+): Promise<void> {
+  await db
+    .updateTable('trips')
+    .set({ route, routeKey })
+    .where('id', '=', id)
+    .where('version', '=', version)
+    .execute();
+}
+
+export async function deleteTrip(db: Database, ownerId: string, tripId: string): Promise<boolean> {
+  const { numDeletedRows } = await db
+    .deleteFrom('trips')
+    .where('id', '=', tripId)
+    .where('ownerId', '=', ownerId)
+    .executeTakeFirst();
+  return numDeletedRows > 0;
+}
+
+function selectTrips(db: Database, ownerId: string): SelectQueryBuilder<DB, 'trips', TripRow> {
+  const stopIds = sql<string[]>`ARRAY(
+    SELECT case_id FROM trip_stops WHERE trip_id = trips.id ORDER BY stop_index
+  )`;
+  return db
+    .selectFrom('trips')
+    .selectAll()
+    .select(stopIds.as('stopIds'))
+    .where('ownerId', '=', ownerId);
+}
+
+async function toTripRecords(db: Database, rows: TripRow[]): Promise<TripRecord[]> {
+  const casesById = await findCasesById(
+    db,
+    rows.flatMap((row) => row.stopIds),
+  );
+  return rows.map(({ stopIds, ...row }) => ({
+    ...row,
+    origin: tripEndpointSchema.nullable().parse(row.origin),
+    destination: tripEndpointSchema.nullable().parse(row.destination),
+    route: tripRouteSchema.parse(row.route),
+    stops: stopIds.flatMap((id) => casesById.get(id) ?? []),
+  }));
+}
+
+async function replaceStops(transaction: Database, tripId: string, stops: Case[]): Promise<void> {
+  await transaction.deleteFrom('tripStops').where('tripId', '=', tripId).execute();
+  if (stops.length === 0) return;
+  const rows = stops.map((stop, stopIndex) => ({ tripId, stopIndex, caseId: stop.id }));
+  await transaction.insertInto('tripStops').values(rows).execute();
+}

@@ -1,0 +1,124 @@
+import { range } from 'es-toolkit';
+import { describe, expect, it } from 'vitest';
+import { createDependencies } from '../../src/dependencies.js';
+import { grantPremium } from '../../src/modules/premium/premium.service.js';
+import { createTestUser } from '../support/factories.js';
+import { setUpTestServer, startExtraServer } from '../support/setUp.js';
+
+const { api, db, databaseUrl, dependencies } = await setUpTestServer();
+
+const ACTIVE_RECEIPT = 'fake:store-1:2099-01-01T00:00:00.000Z';
+const LAPSED_RECEIPT = 'fake:store-1:2020-01-01T00:00:00.000Z';
+
+function postReceipt(user, receipt) {
+  return api.post('/premium/receipts').set(user.headers).send({ receipt });
+}
+
+async function getIsPremium(user) {
+  return (await api.get('/me').set(user.headers)).body.isPremium;
+}
+
+describe('POST /premium/receipts', () => {
+  it("returns the user with the receipt's expiry", async () => {
+    const user = await createTestUser(db);
+
+    const response = await postReceipt(user, ACTIVE_RECEIPT);
+
+    expect(response.body).toMatchObject({
+      id: user.id,
+      isPremium: true,
+      premiumExpiresAt: '2099-01-01T00:00:00.000Z',
+    });
+  });
+
+  it('ends Premium when the subscription has lapsed', async () => {
+    const user = await createTestUser(db);
+    await postReceipt(user, ACTIVE_RECEIPT);
+
+    const response = await postReceipt(user, LAPSED_RECEIPT);
+
+    expect(response.body.isPremium).toBe(false);
+  });
+
+  it('keeps Premium when another subscription has lapsed', async () => {
+    const user = await createTestUser(db);
+    await postReceipt(user, ACTIVE_RECEIPT);
+
+    const response = await postReceipt(user, 'fake:store-2:2020-01-01T00:00:00.000Z');
+
+    expect(response.body.isPremium).toBe(true);
+  });
+
+  it('moves the subscription to the account that restores it', async () => {
+    const buyer = await createTestUser(db);
+    const restorer = await createTestUser(db);
+    await postReceipt(buyer, ACTIVE_RECEIPT);
+
+    await postReceipt(restorer, ACTIVE_RECEIPT);
+
+    expect([await getIsPremium(buyer), await getIsPremium(restorer)]).toEqual([false, true]);
+  });
+
+  it('serves one of eight accounts that send a receipt simultaneously', async () => {
+    const users = await Promise.all(range(8).map(() => createTestUser(db)));
+
+    await Promise.all(users.map((user) => postReceipt(user, ACTIVE_RECEIPT).expect(200)));
+
+    expect((await Promise.all(users.map(getIsPremium))).filter(Boolean)).toHaveLength(1);
+  });
+
+  it.each(['premium', 'fake:store-1:tomorrow'])(
+    'returns 422 for the receipt %j',
+    async (receipt) => {
+      const response = await postReceipt(await createTestUser(db), receipt);
+
+      expect(response.body).toMatchObject({ status: 422, code: 'invalid_receipt' });
+    },
+  );
+
+  it("returns 422 for the fake store's receipt with the production dependencies", async () => {
+    const user = await createTestUser(db);
+    const production = await startExtraServer(databaseUrl, {
+      dependencies: createDependencies(dependencies.config),
+    });
+
+    const response = await production.api
+      .post('/premium/receipts')
+      .set(user.headers)
+      .send({ receipt: ACTIVE_RECEIPT });
+
+    expect(response.body).toMatchObject({ status: 422, code: 'invalid_receipt' });
+  });
+});
+
+describe('a complimentary plan', () => {
+  it('is not shortened by a lapsed receipt', async () => {
+    const user = await createTestUser(db);
+    const { premiumExpiresAt } = await grantPremium(db, user.id, 30);
+
+    const response = await postReceipt(user, LAPSED_RECEIPT);
+
+    expect(response.body).toMatchObject({
+      isPremium: true,
+      premiumExpiresAt: premiumExpiresAt.toISOString(),
+    });
+  });
+
+  it('does not shorten a subscription', async () => {
+    const user = await createTestUser(db);
+    await postReceipt(user, ACTIVE_RECEIPT);
+
+    const { premiumExpiresAt } = await grantPremium(db, user.id, 30);
+
+    expect(premiumExpiresAt).toEqual(new Date('2099-01-01T00:00:00Z'));
+  });
+
+  it('ends with a grant of 0 days', async () => {
+    const user = await createTestUser(db);
+    await grantPremium(db, user.id, 30);
+
+    await grantPremium(db, user.id, 0);
+
+    expect(await getIsPremium(user)).toBe(false);
+  });
+});
