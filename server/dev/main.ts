@@ -8,6 +8,7 @@ import { createDatabaseIfMissing } from './databases.js';
 import { createDevApp } from './devApp.js';
 import { DEV_USERS, seedDevUsers } from './devUsers.js';
 import { fakeReceiptVerifier } from './fakeReceiptVerifier.js';
+import { seedSampleComments } from './sampleComments.js';
 import { DEV_SETTINGS, loadEnvironment } from './settings.js';
 import { startSmtpInbox } from './smtpInbox.js';
 
@@ -16,6 +17,7 @@ async function prepareDatabase({ config, db }: Dependencies): Promise<void> {
   await migrateDatabase(config.DATABASE_URL);
   await seedBundledData(db);
   await seedDevUsers(db);
+  await seedSampleComments(db);
 }
 
 await runEntryPoint(async () => {
