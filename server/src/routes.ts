@@ -6,6 +6,7 @@ import { caseRoutes } from './modules/cases/cases.routes.js';
 import { commentRoutes } from './modules/comments/comments.routes.js';
 import { discoveryRoutes } from './modules/discovery/discovery.routes.js';
 import { downloadRoutes } from './modules/downloads/downloads.routes.js';
+import { draftRoutes } from './modules/drafts/drafts.routes.js';
 import { foundRoutes } from './modules/found/found.routes.js';
 import { healthRoutes } from './modules/health/health.routes.js';
 import { caseModerationRoutes } from './modules/moderation/caseModeration.routes.js';
@@ -36,6 +37,7 @@ export const routes: Route[] = [
   ...commentRoutes,
   ...blockRoutes,
   ...reportRoutes,
+  ...draftRoutes,
   ...moderationRoutes,
   ...caseModerationRoutes,
   ...routingRoutes,

@@ -32,6 +32,7 @@ const ERROR_STATUSES = {
 
   account_suspended: 403,
   comment_not_found: 404,
+  draft_not_found: 404,
   user_not_found: 404,
   already_decided: 409,
   case_changed: 409,

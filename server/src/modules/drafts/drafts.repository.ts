@@ -1,0 +1,65 @@
+import { sql, type Insertable, type Selectable } from 'kysely';
+import type { Database } from '../../db/database.js';
+import type { CaseDrafts, ImportedRows } from '../../db/tables.js';
+import type { DraftListQuery } from './drafts.schemas.js';
+
+const SOURCE_COLUMNS = ['importedRows.fileName', 'importedRows.rowNumber'] as const;
+
+export type DraftRow = Selectable<CaseDrafts> & Pick<ImportedRows, 'fileName' | 'rowNumber'>;
+
+export async function countDrafts(db: Database): Promise<number> {
+  const { count } = await db
+    .selectFrom('caseDrafts')
+    .select(db.fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export function findDrafts(
+  db: Database,
+  { q, cursor = 0 }: DraftListQuery,
+  limit: number,
+): Promise<DraftRow[]> {
+  return db
+    .selectFrom('caseDrafts')
+    .innerJoin('importedRows', 'importedRows.id', 'caseDrafts.id')
+    .selectAll('caseDrafts')
+    .select(SOURCE_COLUMNS)
+    .where('queuePosition', '>', cursor)
+    .$if(Boolean(q), (query) =>
+      query.where(sql<boolean>`search_words @@ get_word_prefix_query(${q})`),
+    )
+    .orderBy('queuePosition')
+    .limit(limit)
+    .execute();
+}
+
+export function findDraft(db: Database, draftId: string): Promise<DraftRow | undefined> {
+  return db
+    .selectFrom('caseDrafts')
+    .innerJoin('importedRows', 'importedRows.id', 'caseDrafts.id')
+    .selectAll('caseDrafts')
+    .select(SOURCE_COLUMNS)
+    .where('caseDrafts.id', '=', draftId)
+    .executeTakeFirst();
+}
+
+export async function hasImportedRow(db: Database, rowId: string): Promise<boolean> {
+  const row = await db
+    .selectFrom('importedRows')
+    .select('id')
+    .where('id', '=', rowId)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function insertDrafts(db: Database, drafts: Insertable<CaseDrafts>[]): Promise<void> {
+  if (drafts.length > 0) await db.insertInto('caseDrafts').values(drafts).execute();
+}
+
+export function deleteDraft(
+  db: Database,
+  draftId: string,
+): Promise<Selectable<CaseDrafts> | undefined> {
+  return db.deleteFrom('caseDrafts').where('id', '=', draftId).returningAll().executeTakeFirst();
+}

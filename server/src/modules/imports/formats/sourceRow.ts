@@ -1,0 +1,26 @@
+import { OperatorError } from '../../../common/operatorError.js';
+
+/** A CSV record or a map feature, as the text that the file holds. */
+export interface SourceRow {
+  /** From 1: the spreadsheet row of a CSV record, or the position of a feature in its file. */
+  rowNumber: number;
+  headers: string[];
+  values: string[];
+  /** The geometry of a feature, which takes precedence over coordinate columns. */
+  point?: { lat: string; lng: string };
+  /** Set when the structure of the row already rules out an import. */
+  skipReason?: string;
+}
+
+export function createSkippedRow(rowNumber: number, skipReason: string): SourceRow {
+  return { rowNumber, headers: [], values: [], skipReason };
+}
+
+/** Runs a library's `parse` function, and rethrows its error after `explanation`. */
+export function runParser<Result>(parse: () => Result, explanation: string): Result {
+  try {
+    return parse();
+  } catch (error) {
+    throw new OperatorError(`${explanation} (${(error as Error).message})`, { cause: error });
+  }
+}
