@@ -65,6 +65,8 @@ const lightColors = {
   destructive: '#C62828',
   /** Text and icons on `primary`, `destructive` and the category fills. */
   onFill: '#FFFFFF',
+  /** Behind night artwork, in both themes. */
+  night: '#0C0E2A',
   warning: '#755700',
   warningFill: '#F6EAC4',
   success: '#256B22',
@@ -107,6 +109,7 @@ export const darkTheme: Theme = {
     primary: '#0A6CDF',
     destructive: '#C62828',
     onFill: '#FFFFFF',
+    night: '#0C0E2A',
     warning: '#F5D65B',
     warningFill: '#40392F',
     success: '#8FDB7A',

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, type Theme } from '@/constants/theme';
+import { useStyles } from '@/hooks/common/useTheme';
+import type { Action } from '@/models/action';
+import type { CoverScene } from '@/models/case';
+import type { IconName } from '@/models/icon';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { SceneArt } from './SceneArt';
+import { Text } from './Text';
+
+type EmptyStateProps = { title: string; message: string; action?: Action } & (
+  { scene: CoverScene } | { icon: IconName }
+);
+
+export function EmptyState({ title, message, action, ...art }: EmptyStateProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.container}>
+      {'scene' in art ? (
+        <SceneArt scene={art.scene} style={styles.scene} />
+      ) : (
+        <View style={styles.glyph}>
+          <Icon name={art.icon} size={32} color="link" />
+        </View>
+      )}
+      <Text role="heading" variant="heading" align="center">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+      {action && <Button {...action} style={styles.button} />}
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    container: {
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.xl,
+    },
+    scene: { width: 148, height: 148, borderRadius: 74, marginBottom: spacing.md },
+    glyph: {
+      width: 72,
+      height: 72,
+      alignItems: 'center',
+      justifyContent: 'center',
+      marginBottom: spacing.sm,
+      borderRadius: radii.pill,
+      backgroundColor: colors.linkFill,
+    },
+    button: { minWidth: 180, marginTop: spacing.md },
+  });

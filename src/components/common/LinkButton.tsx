@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
+import type { Action } from '@/models/action';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A line of link text. Its touch target extends past the line without taking layout space. */
+export function LinkButton({ label, onPress }: Action): ReactElement {
+  return (
+    <Touchable onPress={() => onPress()} style={styles.target}>
+      <Text variant="smallLabel" color="link">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -spacing.md,
+    justifyContent: 'center',
+  },
+});

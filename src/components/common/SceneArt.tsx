@@ -1,0 +1,15 @@
+import { Image, type ImageProps } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { COVER_ART } from '@/constants/coverArt';
+import type { CoverScene } from '@/models/case';
+
+interface SceneArtProps extends Pick<ImageProps, 'style'> {
+  scene: CoverScene;
+}
+
+/** A decorative illustration. It fills its parent unless `style` is given. */
+export function SceneArt({ scene, style = StyleSheet.absoluteFill }: SceneArtProps): ReactElement {
+  return <Image source={COVER_ART[scene]} accessibilityLabel="" style={style} />;
+}

@@ -1,0 +1,34 @@
+import type { TextDocument } from '@/models/document';
+
+export const SAFETY_NOTICES = [
+  {
+    icon: 'book',
+    iconColor: 'haunting',
+    title: 'Many of these are legends',
+    description: 'Cases may be folklore or unverified claims. Each one is labeled.',
+  },
+  {
+    icon: 'hand-left',
+    iconColor: 'odd_history',
+    title: 'Stay where you are welcome',
+    description: 'Respect private property, posted rules and local laws.',
+  },
+  {
+    icon: 'eye',
+    iconColor: 'ghost_lore',
+    title: 'Mind your surroundings',
+    description: 'Park safely and never read while driving.',
+  },
+] as const;
+
+export const SAFETY_DOCUMENT: TextDocument = {
+  title: 'Disclaimer and safety',
+  sections: [
+    ...SAFETY_NOTICES,
+    {
+      title: 'Check before you go',
+      description:
+        'Places close, hours change and roads wash out. Directions lead to a public access point, but a sign or a locked gate always has the last word. If a case is wrong or unsafe, report it from its page.',
+    },
+  ],
+};

@@ -1,0 +1,27 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { DocumentId } from './document';
+
+export type TabParamList = {
+  Map: undefined;
+  Nearby: undefined;
+  Saved: undefined;
+  Profile: undefined;
+};
+
+export type RootStackParamList = {
+  Disclaimer: undefined;
+  LocationSetup: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  CaseDetail: { caseId: string };
+  SignIn: undefined;
+  Achievements: undefined;
+  Settings: undefined;
+  Document: { documentId: DocumentId };
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;

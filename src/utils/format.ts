@@ -1,0 +1,33 @@
+import { format } from 'date-fns/format';
+
+import type { Place } from '@/models/case';
+
+import { METERS_PER_MILE } from './geo';
+
+/** Below this distance, tenths of a mile are shown. */
+const WHOLE_MILES_THRESHOLD_MI = 9.95;
+
+export function formatDistance(distanceM: number): string {
+  const distanceMi = distanceM / METERS_PER_MILE;
+  if (distanceMi < 0.1) return '< 0.1 mi';
+  if (distanceMi < WHOLE_MILES_THRESHOLD_MI) return `${distanceMi.toFixed(1)} mi`;
+  return `${Math.round(distanceMi).toLocaleString('en-US')} mi`;
+}
+
+/** `noun` must form its plural with "s". */
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function formatDate(isoTime: string): string {
+  return format(isoTime, 'MMM d, yyyy');
+}
+
+export function formatPlace({ name, state }: Place): string {
+  return `${name}, ${state}`;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinDetails(...parts: (string | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
