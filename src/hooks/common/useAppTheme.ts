@@ -1,0 +1,13 @@
+import { useColorScheme } from 'react-native';
+import { useStore } from 'zustand';
+
+import { darkTheme, lightTheme, type Theme } from '@/constants/theme';
+
+import { useStores } from './useRuntime';
+
+/** The system's appearance, unless Settings overrides it. */
+export function useAppTheme(): Theme {
+  const systemScheme = useColorScheme();
+  const appearance = useStore(useStores().preferences, (state) => state.appearance);
+  return (appearance === 'system' ? systemScheme : appearance) === 'dark' ? darkTheme : lightTheme;
+}

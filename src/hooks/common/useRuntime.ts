@@ -1,0 +1,16 @@
+import { createContext, use } from 'react';
+
+import type { AppRuntime } from '@/runtime/appRuntime';
+import type { AppStores } from '@/stores/appStores';
+
+export const RuntimeContext = createContext<AppRuntime | null>(null);
+
+export function useRuntime(): AppRuntime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) throw new Error('useRuntime must be called inside RuntimeContext');
+  return runtime;
+}
+
+export function useStores(): AppStores {
+  return useRuntime().stores;
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+
+import type { CaseSummary, Place } from '@/models/case';
+import type { BoundingBox } from '@/models/geo';
+import type { CameraTarget } from '@/models/map';
+import { canSplitCluster } from '@/utils/mapCamera';
+
+import { useStores } from '../common/useRuntime';
+import { TOWN_ZOOM } from './useMapCamera';
+
+const CASE_ZOOM = 12;
+
+/** What the Map screen shows over the map. */
+export type MapPanel =
+  | { kind: 'controls' | 'search' | 'list' }
+  | { kind: 'preview'; caseSummary: CaseSummary }
+  | { kind: 'cluster'; bbox: BoundingBox };
+
+interface MapPanelControls {
+  panel: MapPanel;
+  openPanel: (panel: MapPanel) => void;
+  closePanel: () => void;
+  showCase: (caseSummary: CaseSummary) => void;
+  showPlace: (place: Place) => void;
+  showCluster: (bbox: BoundingBox) => void;
+}
+
+export function useMapPanel(moveCamera: (target: CameraTarget) => void): MapPanelControls {
+  const { preferences } = useStores();
+  const [panel, openPanel] = useState<MapPanel>({ kind: 'controls' });
+
+  function closePanel(): void {
+    openPanel({ kind: 'controls' });
+  }
+
+  function showCase(caseSummary: CaseSummary): void {
+    openPanel({ kind: 'preview', caseSummary });
+    moveCamera({ center: caseSummary, zoom: CASE_ZOOM });
+  }
+
+  function showPlace(place: Place): void {
+    closePanel();
+    preferences.setState({ startPlace: place });
+    moveCamera({ center: place, zoom: TOWN_ZOOM });
+  }
+
+  function showCluster(bbox: BoundingBox): void {
+    if (!canSplitCluster(bbox)) return openPanel({ kind: 'cluster', bbox });
+    closePanel();
+    moveCamera({ bbox });
+  }
+
+  return { panel, openPanel, closePanel, showCase, showPlace, showCluster };
+}

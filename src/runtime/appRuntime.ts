@@ -1,0 +1,57 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { QUERY_KEYS } from '@/constants/queryKeys';
+import type { AppDependencies } from '@/models/dependencies';
+import { createApiClient, type ApiClient } from '@/services/api/client';
+import { getErrorMessage } from '@/services/api/errorMessages';
+import { createCaseCache, type CaseCache } from '@/services/storage/caseCache';
+import { createSyncEngine, type SyncEngine } from '@/services/sync/syncEngine';
+import { createAppStores, type AppStores } from '@/stores/appStores';
+import { getActiveUserId } from '@/stores/sessionStore';
+
+import { createQueryClient } from './queryClient';
+import { createSessionManager, type SessionManager } from './sessionManager';
+
+/** The stores and services of one running app. No state lives at module scope. */
+export interface AppRuntime extends AppDependencies {
+  api: ApiClient;
+  caseCache: CaseCache;
+  queryClient: QueryClient;
+  sessionManager: SessionManager;
+  stores: AppStores;
+  syncEngine: SyncEngine;
+}
+
+export function createAppRuntime(dependencies: AppDependencies): AppRuntime {
+  const caseCache = createCaseCache(dependencies.storage);
+  const stores = createAppStores(dependencies.storage, caseCache);
+  const queryClient = createQueryClient(stores);
+  const sessionManager = createSessionManager({ ...dependencies, stores, caseCache, queryClient });
+
+  const api = createApiClient({
+    baseUrl: dependencies.apiUrl,
+    fetch: dependencies.network.fetch,
+    getToken: sessionManager.getToken,
+    onTokenRejected: sessionManager.expireToken,
+    onReachabilityChange: (isApiReachable) => stores.connectivity.setState({ isApiReachable }),
+  });
+
+  const syncEngine = createSyncEngine({
+    api,
+    store: stores.library,
+    caseCache,
+    getActiveUserId: () => getActiveUserId(stores.session.getState()),
+    onActionConfirmed: ({ type }) => {
+      if (type === 'found') {
+        void queryClient.invalidateQueries({ queryKey: [QUERY_KEYS.achievements] });
+      }
+    },
+    onActionRejected: ({ caseId }, error) => {
+      const title = caseCache.getCase(caseId)?.title ?? 'A case';
+      const message = `${title} didn’t sync. ${getErrorMessage(error)}`;
+      stores.toast.getState().showToast({ message });
+    },
+  });
+
+  return { ...dependencies, api, caseCache, queryClient, sessionManager, stores, syncEngine };
+}

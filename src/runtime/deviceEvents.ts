@@ -1,0 +1,36 @@
+import { focusManager, noop, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import { checkHealth } from '@/services/api/health';
+import { isOnline } from '@/stores/connectivityStore';
+
+import type { AppRuntime } from './appRuntime';
+
+const REACHABILITY_PROBE_INTERVAL_MS = 15_000;
+
+/** Makes queries refetch on foreground and on reconnect. Returns the function that unsubscribes. */
+export function subscribeToDeviceEvents({ api, network, stores }: AppRuntime): () => void {
+  const { connectivity } = stores;
+  const appStateSubscription = AppState.addEventListener('change', (appState) =>
+    focusManager.setFocused(appState === 'active'),
+  );
+  const unsubscribeFromStore = connectivity.subscribe((state) =>
+    onlineManager.setOnline(isOnline(state)),
+  );
+  const unsubscribeFromNetwork = network.subscribeToConnectivity((isConnected) =>
+    connectivity.setState({ isConnected, isApiReachable: isConnected }),
+  );
+
+  // The system reports no event when a weak signal recovers. `api` records the probe's outcome.
+  const probeTimer = setInterval(() => {
+    const { isConnected, isApiReachable } = connectivity.getState();
+    if (isConnected && !isApiReachable) checkHealth(api).catch(noop);
+  }, REACHABILITY_PROBE_INTERVAL_MS);
+
+  return () => {
+    appStateSubscription.remove();
+    unsubscribeFromStore();
+    unsubscribeFromNetwork();
+    clearInterval(probeTimer);
+  };
+}

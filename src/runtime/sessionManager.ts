@@ -1,0 +1,72 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import type { SignInResult, User } from '@/models/account';
+import type { KeyValueStorage, TokenStore } from '@/models/dependencies';
+import type { CaseCache } from '@/services/storage/caseCache';
+import { removeUserRecords } from '@/services/storage/records';
+import { resetUserStores, type AppStores } from '@/stores/appStores';
+import { hasActiveSession } from '@/stores/sessionStore';
+
+export interface SessionManager {
+  getToken: () => string | null;
+  /** Keeps the phone's data for the same user, and clears it first for another one. */
+  startSession: (session: SignInResult) => void;
+  /** Ignores a reply about a user who has since signed out. */
+  updateUser: (user: User) => void;
+  /** Ignores a token that a newer sign-in has replaced. */
+  expireToken: (token: string) => void;
+  /** Removes the token and all of the user's data from the phone. */
+  endSession: () => Promise<void>;
+}
+
+interface SessionManagerOptions {
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+  stores: AppStores;
+  caseCache: CaseCache;
+  queryClient: QueryClient;
+}
+
+export function createSessionManager(options: SessionManagerOptions): SessionManager {
+  const { storage, tokenStore, stores, caseCache, queryClient } = options;
+  const { session } = stores;
+
+  // The iOS keychain outlives an uninstall, and a restored backup has a user but no token.
+  let currentToken = hasActiveSession(session.getState()) ? tokenStore.getToken() : null;
+  if (session.getState().user && currentToken === null) session.setState({ isExpired: true });
+
+  function isCurrentUser(user: User): boolean {
+    return session.getState().user?.id === user.id;
+  }
+
+  function clearUserData(): void {
+    void queryClient.cancelQueries();
+    resetUserStores(stores);
+    caseCache.releaseUserReferences();
+    removeUserRecords(storage);
+  }
+
+  return {
+    getToken: () => currentToken,
+    startSession: ({ token, user }) => {
+      if (session.getState().user && !isCurrentUser(user)) clearUserData();
+      const signedInAtMs = isCurrentUser(user) ? session.getState().signedInAtMs : Date.now();
+      tokenStore.setToken(token);
+      currentToken = token;
+      session.setState({ user, isExpired: false, signedInAtMs });
+    },
+    updateUser: (user) => {
+      if (isCurrentUser(user)) session.setState({ user });
+    },
+    expireToken: (token) => {
+      if (token !== currentToken) return;
+      currentToken = null;
+      session.setState({ isExpired: true });
+    },
+    endSession: async () => {
+      currentToken = null;
+      clearUserData();
+      await tokenStore.deleteToken();
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+
+import type { ErrorCode, Problem } from '@/models/api';
+
+import { LocationError } from '../location/position';
+import { ApiError, NetworkError } from './errors';
+
+const GENERIC_ERROR_MESSAGE = 'Something went wrong. Please try again.';
+const NETWORK_ERROR_MESSAGE = 'Can’t reach Lorepike. Check your connection.';
+export const LOCATION_ERROR_MESSAGE = 'Couldn’t find your position. Try again under open sky.';
+
+/** A code that is not listed gets the generic message. */
+export const ERROR_MESSAGES = {
+  database_unavailable: 'Lorepike is briefly unavailable. Please try again.',
+  forbidden: 'Your account isn’t allowed to do that.',
+  unauthenticated: 'Your sign-in has expired. Please sign in again.',
+  validation_failed: 'Some of that wasn’t accepted. Check it and try again.',
+
+  invalid_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
+  mail_unavailable: 'We couldn’t send the email. Please try again.',
+
+  case_not_found: 'This case is no longer listed.',
+  too_far_from_case: 'Get closer to mark this Found.',
+} satisfies Partial<Record<ErrorCode, string>>;
+
+function getProblemMessage({ code, retryAfterS }: Problem): string {
+  if (code === 'rate_limited' && retryAfterS !== undefined) {
+    const delay = formatDistanceStrict(0, retryAfterS * 1000, { roundingMethod: 'ceil' });
+    return `That’s too many tries for now. Try again in ${delay}.`;
+  }
+  const messages: Partial<Record<ErrorCode, string>> = ERROR_MESSAGES;
+  return messages[code] ?? GENERIC_ERROR_MESSAGE;
+}
+
+/** The text that the user sees for `error`. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof ApiError) return getProblemMessage(error.problem);
+  if (error instanceof NetworkError) return NETWORK_ERROR_MESSAGE;
+  if (error instanceof LocationError) return LOCATION_ERROR_MESSAGE;
+  return GENERIC_ERROR_MESSAGE;
+}

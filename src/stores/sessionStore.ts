@@ -1,0 +1,36 @@
+import type { StoreApi } from 'zustand';
+
+import type { User } from '@/models/account';
+import type { KeyValueStorage } from '@/models/dependencies';
+import { USER_KEY_PREFIX } from '@/services/storage/records';
+
+import { createPersistedStore } from './createPersistedStore';
+
+export interface SessionState {
+  /** The user whose data is on the phone. */
+  user: User | null;
+  /** The server rejected the token. The user's data stays until they sign in again or out. */
+  isExpired: boolean;
+  /** When `user` first signed in on this phone. */
+  signedInAtMs: number;
+  /** The achievements whose unlock this phone has shown. */
+  celebratedCodes: string[];
+}
+
+/** Returns undefined while nobody is signed in or the token has expired. */
+export function getActiveUserId({ user, isExpired }: SessionState): string | undefined {
+  return isExpired ? undefined : user?.id;
+}
+
+export function hasActiveSession(state: SessionState): boolean {
+  return getActiveUserId(state) !== undefined;
+}
+
+export function createSessionStore(storage: KeyValueStorage): StoreApi<SessionState> {
+  return createPersistedStore<SessionState>(storage, `${USER_KEY_PREFIX}session`, () => ({
+    user: null,
+    isExpired: false,
+    signedInAtMs: 0,
+    celebratedCodes: [],
+  }));
+}
