@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+import { useLibraryCaseIds } from '@/hooks/library/useLibrary';
+import type { User } from '@/models/account';
+import { joinDetails } from '@/utils/format';
+
+import { Avatar } from '../common/Avatar';
+import { RoundButton } from '../common/RoundButton';
+import { Text } from '../common/Text';
+
+export function ProfileHeader({ user }: { user: User | null }): ReactElement {
+  const navigation = useNavigation();
+  const foundCount = useLibraryCaseIds('found').length;
+  const savedCount = useLibraryCaseIds('saved').length;
+  const displayName = user?.displayName ?? 'Explorer';
+  return (
+    <View style={styles.header}>
+      <Avatar displayName={displayName} size={58} />
+      <View style={styles.titles}>
+        <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          {displayName}
+        </Text>
+        <Text variant="small" color="textSecondary">
+          {user ? joinDetails(`${foundCount} Found`, `${savedCount} saved`) : 'Not signed in'}
+        </Text>
+      </View>
+      <RoundButton
+        icon="settings-outline"
+        label="Settings"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.xs },
+  titles: { flex: 1 },
+});

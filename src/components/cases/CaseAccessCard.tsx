@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+import type { Case } from '@/models/case';
+import { formatDate } from '@/utils/format';
+
+import { RowGroup } from '../common/Card';
+import { InfoRow } from '../common/InfoRow';
+import { Text } from '../common/Text';
+import { CasePointsMap } from './CasePointsMap';
+
+export function CaseAccessCard({ fullCase }: { fullCase: Case }): ReactElement {
+  const { accessNote, accessCheckedAt, safetyNote } = fullCase;
+  return (
+    <RowGroup>
+      <CasePointsMap caseSummary={fullCase} />
+      <InfoRow
+        icon="car"
+        iconColor="link"
+        title="Public access"
+        description={accessNote}
+        style={styles.row}
+      >
+        <Text variant="caption" color={accessCheckedAt === null ? 'textSecondary' : 'success'}>
+          {accessCheckedAt === null
+            ? 'No moderator has checked these access details yet.'
+            : `Access checked by a moderator on ${formatDate(accessCheckedAt)}.`}
+        </Text>
+      </InfoRow>
+      <InfoRow icon="shield-checkmark" iconColor="uap" title="Stay safe" style={styles.row}>
+        {safetyNote !== null && (
+          <Text variant="smallLabel" color="warning">
+            {safetyNote}
+          </Text>
+        )}
+        <Text variant="small" color="textSecondary">
+          Respect private property, posted rules, local laws and your surroundings.
+        </Text>
+      </InfoRow>
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ row: { padding: spacing.lg } });

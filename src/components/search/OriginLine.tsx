@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+import type { Origin } from '@/hooks/location/useOrigin';
+
+import { LinkButton } from '../common/LinkButton';
+import { Text } from '../common/Text';
+import { WrapRow } from '../common/WrapRow';
+
+interface OriginLineProps {
+  /** The words before the origin's name, such as "Starting from". */
+  prefix: string;
+  origin: Origin;
+  onPress: () => void;
+}
+
+export function OriginLine({ prefix, origin, onPress }: OriginLineProps): ReactElement {
+  const fallbackLabel = origin.status === 'locating' ? 'your location' : 'a place you choose';
+  return (
+    <WrapRow style={styles.line}>
+      <Text variant="small" color="textSecondary">
+        {prefix}
+      </Text>
+      <LinkButton
+        label={origin.status === 'known' ? origin.label : fallbackLabel}
+        onPress={onPress}
+      />
+    </WrapRow>
+  );
+}
+
+const styles = StyleSheet.create({ line: { columnGap: spacing.xs, rowGap: 0 } });

@@ -1,0 +1,37 @@
+import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { AchievementCelebration } from '@/components/achievements/AchievementCelebration';
+import { BackgroundSync } from '@/components/app/BackgroundSync';
+import { OfflineFrame } from '@/components/app/OfflineFrame';
+import { ToastHost } from '@/components/app/ToastHost';
+import { createNavigationTheme } from '@/constants/libraryThemes';
+import { useTheme } from '@/hooks/common/useTheme';
+import type { RootStackParamList } from '@/models/navigation';
+import { APP_LINK_PREFIX } from '@/utils/links';
+
+import { RootNavigator } from './RootNavigator';
+
+const LINKING: LinkingOptions<RootStackParamList> = {
+  prefixes: [APP_LINK_PREFIX],
+  config: { initialRouteName: 'Tabs', screens: { CaseDetail: 'cases/:caseId' } },
+};
+
+/** The screens, with the layers that lie above all of them. */
+export function AppShell(): ReactElement {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  return (
+    <NavigationContainer theme={navigationTheme} linking={LINKING}>
+      <OfflineFrame>
+        <Portal.Host>
+          <RootNavigator />
+          <AchievementCelebration />
+        </Portal.Host>
+        <ToastHost />
+      </OfflineFrame>
+      <BackgroundSync />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,23 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import type { TabParamList } from '@/models/navigation';
+import { ProfileScreen } from '@/screens/account/ProfileScreen';
+import { MapScreen } from '@/screens/discover/MapScreen';
+import { NearbyScreen } from '@/screens/discover/NearbyScreen';
+import { SavedScreen } from '@/screens/library/SavedScreen';
+
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Nearby" component={NearbyScreen} />
+      <Tab.Screen name="Saved" component={SavedScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}

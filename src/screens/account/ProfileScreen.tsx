@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AccountSection } from '@/components/account/AccountSection';
+import { ProfileHeader } from '@/components/account/ProfileHeader';
+import { SessionExpiredNotice } from '@/components/account/SessionExpiredNotice';
+import { SignInCard } from '@/components/account/SignInCard';
+import { AchievementsSummary } from '@/components/achievements/AchievementsSummary';
+import { ScrollBody } from '@/components/common/ScrollBody';
+import { useCurrentUser, useHasActiveSession } from '@/hooks/account/useSession';
+
+export function ProfileScreen(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const user = useCurrentUser();
+  const hasActiveSession = useHasActiveSession();
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <ScrollBody key={user?.id}>
+        <ProfileHeader user={user} />
+        {user ? (
+          <>
+            {!hasActiveSession && <SessionExpiredNotice />}
+            <AchievementsSummary />
+            <AccountSection user={user} />
+          </>
+        ) : (
+          <SignInCard />
+        )}
+      </ScrollBody>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+
+import { CaseAccessCard } from '@/components/cases/CaseAccessCard';
+import { CaseActions } from '@/components/cases/CaseActions';
+import { CaseBadges } from '@/components/cases/CaseBadges';
+import { CaseHeading } from '@/components/cases/CaseHeading';
+import { CaseLoadState } from '@/components/cases/CaseLoadState';
+import { CaseStory } from '@/components/cases/CaseStory';
+import { UnlistedCaseNotice } from '@/components/cases/UnlistedCaseNotice';
+import { CoverScreen } from '@/components/common/CoverScreen';
+import { RoundButton } from '@/components/common/RoundButton';
+import { SceneArt } from '@/components/common/SceneArt';
+import { Screen } from '@/components/common/Screen';
+import { ScrollBody } from '@/components/common/ScrollBody';
+import { Text } from '@/components/common/Text';
+import { useCase } from '@/hooks/cases/useCase';
+import { useShareCase } from '@/hooks/cases/useCaseActions';
+import type { ScreenProps } from '@/models/navigation';
+import { getCaseStatus, isFullCase } from '@/utils/case';
+
+export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>): ReactElement {
+  const { data: caseRecord, error, refetch } = useCase(route.params.caseId);
+  const shareCase = useShareCase();
+  const loadState = <CaseLoadState error={error} onRetry={refetch} />;
+
+  if (!caseRecord) {
+    return (
+      <Screen>
+        <ScrollBody>{loadState}</ScrollBody>
+      </Screen>
+    );
+  }
+
+  const status = getCaseStatus(caseRecord);
+  return (
+    <CoverScreen
+      title={caseRecord.title}
+      cover={<SceneArt scene={caseRecord.coverScene} />}
+      actions={
+        status === 'approved' && (
+          <RoundButton icon="share-outline" label="Share" onPress={() => shareCase(caseRecord)} />
+        )
+      }
+    >
+      <CaseHeading caseSummary={caseRecord} />
+      {status === 'approved' && <CaseActions caseSummary={caseRecord} />}
+      {status === 'unpublished' && <UnlistedCaseNotice caseSummary={caseRecord} />}
+      <CaseBadges caseSummary={caseRecord} />
+      {isFullCase(caseRecord) ? (
+        <>
+          <CaseStory story={caseRecord.story} />
+          {status !== 'unpublished' && <CaseAccessCard fullCase={caseRecord} />}
+          {caseRecord.credit !== null && (
+            <Text variant="caption" color="textSecondary" align="center">
+              Credit: {caseRecord.credit}
+            </Text>
+          )}
+        </>
+      ) : (
+        status !== 'unpublished' && loadState
+      )}
+    </CoverScreen>
+  );
+}
