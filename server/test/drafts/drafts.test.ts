@@ -57,13 +57,13 @@ function publishDraft(draftId, overrides = {}) {
     .send({ ...COMPLETE_ROW, ...overrides });
 }
 
-describe('GET /moderation/drafts/count', () => {
+describe('GET /moderation/counts', () => {
   it('counts the drafts', async () => {
     await importTitles(['Old Mill', 'Old Jail']);
 
-    const response = await api.get('/moderation/drafts/count').set(moderator.headers);
+    const response = await api.get('/moderation/counts').set(moderator.headers);
 
-    expect(response.body).toEqual({ count: 2 });
+    expect(response.body.draftCount).toBe(2);
   });
 });
 

@@ -7,14 +7,6 @@ const SOURCE_COLUMNS = ['importedRows.fileName', 'importedRows.rowNumber'] as co
 
 export type DraftRow = Selectable<CaseDrafts> & Pick<ImportedRows, 'fileName' | 'rowNumber'>;
 
-export async function countDrafts(db: Database): Promise<number> {
-  const { count } = await db
-    .selectFrom('caseDrafts')
-    .select(db.fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
-}
-
 export function findDrafts(
   db: Database,
   { q, cursor = 0 }: DraftListQuery,

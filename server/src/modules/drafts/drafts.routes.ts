@@ -2,26 +2,15 @@ import { createPageSchema } from '../../common/pagination.js';
 import { idParamsSchema } from '../../common/schemas.js';
 import { defineRoute } from '../../http/defineRoute.js';
 import { caseSchema } from '../cases/cases.schemas.js';
-import { countDrafts } from './drafts.repository.js';
 import {
   caseDraftSchema,
   caseDraftSummarySchema,
-  draftCountSchema,
   draftListQuerySchema,
   draftPublicationSchema,
 } from './drafts.schemas.js';
 import { discardDraft, getDraft, listDrafts, publishDraft } from './drafts.service.js';
 
 export const draftRoutes = [
-  defineRoute({
-    operationId: 'countDrafts',
-    summary: 'Count the imported drafts',
-    method: 'get',
-    path: '/moderation/drafts/count',
-    access: 'moderator',
-    response: draftCountSchema,
-    handler: async (_input, { db }) => ({ count: await countDrafts(db) }),
-  }),
   defineRoute({
     operationId: 'listDrafts',
     summary: 'List or search the imported drafts, in order of import',

@@ -51,8 +51,6 @@ export const draftListQuerySchema = z.object({
   cursor: createCursorSchema(z.int()),
 });
 
-export const draftCountSchema = z.object({ count: z.int() });
-
 export const draftPublicationSchema = z.object({
   ...caseFormSchema.shape,
   verification: verificationSchema.optional(),

@@ -24,6 +24,7 @@ export const queueCountsSchema = nameSchema(
     submissionCount: z.int(),
     reportedCaseCount: z.int(),
     reportedCommentCount: z.int(),
+    draftCount: z.int(),
   }),
 );
 

@@ -31,6 +31,7 @@ export function countQueueItems(db: Database): Promise<QueueCounts> {
       sql<number>`(SELECT count(*) FROM comments WHERE queued_at IS NOT NULL)`.as(
         'reportedCommentCount',
       ),
+      sql<number>`(SELECT count(*) FROM case_drafts)`.as('draftCount'),
     ])
     .executeTakeFirstOrThrow();
 }

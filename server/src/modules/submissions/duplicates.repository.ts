@@ -15,9 +15,8 @@ export function findDuplicateCases(
   query: DuplicateQuery,
   userId: string,
 ): Promise<DuplicateCase[]> {
-  // Spaces are removed because punctuation folds to them: "U.F.O." must equal "UFO".
   const condition = sql<SqlBool>`
-    replace(search_text, ' ', '') = replace(normalize_search_text(${query.title}), ' ', '')
+    get_title_key(title) = get_title_key(${query.title})
     AND (status = 'approved' OR author_id = ${userId})`;
   return findCasesWithin(db, query, DUPLICATE_RADIUS_M, condition);
 }
