@@ -33,7 +33,7 @@ export const typography = {
   smallLabel: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 19 },
   small: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19 },
   captionLabel: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
-  caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
+  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;
 
 /** White text reaches a contrast of 4.5:1 on each of these. */
@@ -53,7 +53,7 @@ const lightColors = {
   surfaceRaised: '#FFFFFF',
   track: '#E6E2DA',
   border: 'rgba(28, 28, 30, 0.12)',
-  glass: 'rgba(255, 255, 255, 0.96)',
+  glass: 'rgba(255, 255, 255, 0.98)',
   glassTint: 'rgba(255, 255, 255, 0.7)',
   scrim: 'rgba(12, 12, 24, 0.5)',
   shadow: 'rgba(28, 28, 46, 0.16)',
@@ -98,7 +98,7 @@ export const darkTheme: Theme = {
     surfaceRaised: '#4A4A66',
     track: '#2F2F45',
     border: 'rgba(242, 242, 247, 0.12)',
-    glass: 'rgba(37, 37, 56, 0.96)',
+    glass: 'rgba(37, 37, 56, 0.98)',
     glassTint: 'rgba(37, 37, 56, 0.7)',
     scrim: 'rgba(4, 4, 12, 0.66)',
     shadow: 'rgba(0, 0, 0, 0.36)',

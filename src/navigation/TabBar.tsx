@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Glass } from '@/components/common/Glass';
 import { Icon } from '@/components/common/Icon';
@@ -20,36 +20,53 @@ const TAB_ICONS = {
   Profile: 'person-circle',
 } as const satisfies Record<keyof TabParamList, IoniconName>;
 
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+/** Fades a scrolling list out behind the bar, so that no text shows below it. */
+function ListEdgeMask({ height }: { height: number }): ReactElement {
   const styles = useStyles(createStyles);
   return (
-    <Glass role="tablist" style={[styles.bar, { bottom: useTabBarOffset() }]}>
-      {state.routes.map((route, index) => {
-        const isSelected = index === state.index;
-        const icon = TAB_ICONS[route.name as keyof TabParamList];
-        const color = isSelected ? 'link' : 'textSecondary';
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-label={route.name}
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(route.name)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-          >
-            <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />
-            <Text variant="captionLabel" color={color} maxFontSizeMultiplier={1.15}>
-              {route.name}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </Glass>
+    <View style={[styles.mask, { height }]}>
+      <Fade color="background" edge="bottom" style={styles.maskFade} />
+    </View>
+  );
+}
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const styles = useStyles(createStyles);
+  const bottom = useTabBarOffset();
+  const isMapShown = state.routes[state.index]?.name === 'Map';
+  return (
+    <>
+      {!isMapShown && <ListEdgeMask height={bottom + TAB_BAR_HEIGHT / 2} />}
+      <Glass role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => {
+          const isSelected = index === state.index;
+          const icon = TAB_ICONS[route.name as keyof TabParamList];
+          const color = isSelected ? 'link' : 'textSecondary';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-label={route.name}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(route.name)}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+            >
+              <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />
+              <Text variant="captionLabel" color={color} maxFontSizeMultiplier={1.15}>
+                {route.name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Glass>
+    </>
   );
 }
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
+    mask: { position: 'absolute', bottom: 0, width: '100%', backgroundColor: colors.background },
+    maskFade: { bottom: '100%', height: TAB_BAR_HEIGHT / 2 + spacing.lg },
     bar: {
       position: 'absolute',
       left: spacing.lg,

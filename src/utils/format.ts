@@ -23,8 +23,8 @@ export function formatDate(isoTime: string): string {
   return format(isoTime, 'MMM d, yyyy');
 }
 
-export function formatPlace({ name, state }: Place): string {
-  return `${name}, ${state}`;
+export function formatPlace({ kind, name, state }: Place): string {
+  return kind === 'state' ? name : `${name}, ${state}`;
 }
 
 /** Joins the parts that are present with a middle dot. */

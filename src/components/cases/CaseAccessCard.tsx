@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import type { Case } from '@/models/case';
@@ -14,20 +14,22 @@ export function CaseAccessCard({ fullCase }: { fullCase: Case }): ReactElement {
   const { accessNote, accessCheckedAt, safetyNote } = fullCase;
   return (
     <RowGroup>
-      <CasePointsMap caseSummary={fullCase} />
-      <InfoRow
-        icon="car"
-        iconColor="link"
-        title="Public access"
-        description={accessNote}
-        style={styles.row}
-      >
-        <Text variant="caption" color={accessCheckedAt === null ? 'textSecondary' : 'success'}>
-          {accessCheckedAt === null
-            ? 'No moderator has checked these access details yet.'
-            : `Access checked by a moderator on ${formatDate(accessCheckedAt)}.`}
-        </Text>
-      </InfoRow>
+      <View>
+        <CasePointsMap caseSummary={fullCase} />
+        <InfoRow
+          icon="car"
+          iconColor="link"
+          title="Public access"
+          description={accessNote}
+          style={styles.row}
+        >
+          <Text variant="caption" color={accessCheckedAt === null ? 'textSecondary' : 'success'}>
+            {accessCheckedAt === null
+              ? 'No moderator has checked these access details yet.'
+              : `Access checked by a moderator on ${formatDate(accessCheckedAt)}.`}
+          </Text>
+        </InfoRow>
+      </View>
       <InfoRow icon="shield-checkmark" iconColor="uap" title="Stay safe" style={styles.row}>
         {safetyNote !== null && (
           <Text variant="smallLabel" color="warning">

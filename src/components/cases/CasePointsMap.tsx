@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { radii, spacing } from '@/constants/theme';
 import { useRuntime } from '@/hooks/common/useRuntime';
 import type { CaseSummary } from '@/models/case';
 import type { MapWaypoint } from '@/models/map';
@@ -34,4 +35,6 @@ function getWaypoints(caseSummary: CaseSummary): MapWaypoint[] {
   return getDistanceM(casePoint, accessPoint) === 0 ? [casePoint] : [accessPoint, casePoint];
 }
 
-const styles = StyleSheet.create({ frame: { height: 170 } });
+const styles = StyleSheet.create({
+  frame: { height: 170, margin: spacing.xs, borderRadius: radii.thumbnail, overflow: 'hidden' },
+});

@@ -8,7 +8,8 @@ import { canSplitCluster } from '@/utils/mapCamera';
 import { useStores } from '../common/useRuntime';
 import { TOWN_ZOOM } from './useMapCamera';
 
-const CASE_ZOOM = 12;
+const STATE_ZOOM = 5;
+const CASE_ZOOM = 11;
 
 /** What the Map screen shows over the map. */
 export type MapPanel =
@@ -41,7 +42,7 @@ export function useMapPanel(moveCamera: (target: CameraTarget) => void): MapPane
   function showPlace(place: Place): void {
     closePanel();
     preferences.setState({ startPlace: place });
-    moveCamera({ center: place, zoom: TOWN_ZOOM });
+    moveCamera({ center: place, zoom: place.kind === 'state' ? STATE_ZOOM : TOWN_ZOOM });
   }
 
   function showCluster(bbox: BoundingBox): void {
