@@ -3,6 +3,13 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'com.lorepike.app';
 const BRAND_BACKGROUND_COLOR = '#1C1C2E';
 
+const isReleaseBuild = ['preview', 'production'].includes(process.env.EAS_BUILD_PROFILE ?? '');
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+// Release builds of both platforms refuse plain HTTP.
+if (isReleaseBuild && !apiUrl.startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_API_URL must start with https://, received "${apiUrl}"`);
+}
+
 const config: ExpoConfig = {
   name: 'Lorepike',
   slug: 'lorepike',
