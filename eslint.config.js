@@ -85,7 +85,7 @@ module.exports = defineConfig(
       'import/no-named-as-default-member': 'off',
     },
   },
-  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescriptEslint.configs.strict],

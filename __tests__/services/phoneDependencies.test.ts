@@ -1,0 +1,96 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import * as Location from 'expo-location';
+
+import { createPhoneDependencies } from '@/createPhoneDependencies';
+
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  getForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    getItem: (key: string) => items.get(key) ?? null,
+    setItem: (key: string, value: string) => items.set(key, value),
+    deleteItemAsync: async (key: string) => items.delete(key),
+  };
+});
+
+const API_URL = 'https://api.lorepike.test';
+
+describe('location', () => {
+  const { location } = createPhoneDependencies(API_URL);
+
+  it.each([
+    [{ granted: false, status: 'undetermined' }, 'undetermined'],
+    [{ granted: false, status: 'denied' }, 'denied'],
+    [{ granted: true, ios: { accuracy: 'reduced' } }, 'approximate'],
+    [{ granted: true, ios: { accuracy: 'full' } }, 'precise'],
+    [{ granted: true, android: { accuracy: 'coarse' } }, 'approximate'],
+    [{ granted: true, android: { accuracy: 'fine' } }, 'precise'],
+  ])('maps the permission response %j to %s', async (response, expectedPermission) => {
+    jest
+      .mocked(Location.getForegroundPermissionsAsync)
+      .mockResolvedValue(response as Location.LocationPermissionResponse);
+
+    expect(await location.getPermission()).toBe(expectedPermission);
+  });
+
+  it.each([
+    [12, 12],
+    [null, Infinity],
+  ])('maps a position with accuracy %p to accuracyM %p', async (accuracy, accuracyM) => {
+    const coords = { latitude: 38.8, longitude: -82.1, accuracy };
+    jest
+      .mocked(Location.getCurrentPositionAsync)
+      .mockResolvedValue({ coords, timestamp: 1000 } as Location.LocationObject);
+
+    expect(await location.getCurrentPosition()).toEqual({
+      lat: 38.8,
+      lng: -82.1,
+      accuracyM,
+      timestampMs: 1000,
+    });
+  });
+});
+
+describe('network', () => {
+  it('disables the reachability probe', () => {
+    createPhoneDependencies(API_URL);
+
+    expect(jest.mocked(NetInfo.configure).mock.lastCall?.[0].reachabilityShouldRun?.()).toBe(false);
+  });
+
+  it.each([
+    [true, true],
+    [false, false],
+    [null, true],
+  ])('reports isConnected %p as %p', (isConnected, expected) => {
+    const listener = jest.fn();
+    createPhoneDependencies(API_URL).network.subscribeToConnectivity(listener);
+
+    jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({ isConnected } as NetInfoState);
+
+    expect(listener).toHaveBeenLastCalledWith(expected);
+  });
+});
+
+describe('tokenStore', () => {
+  const { tokenStore } = createPhoneDependencies(API_URL);
+
+  it('returns the stored token', () => {
+    tokenStore.setToken('token-1');
+
+    expect(tokenStore.getToken()).toBe('token-1');
+  });
+
+  it('returns null after deletion', async () => {
+    tokenStore.setToken('token-1');
+
+    await tokenStore.deleteToken();
+
+    expect(tokenStore.getToken()).toBeNull();
+  });
+});

@@ -1,0 +1,73 @@
+import { act } from '@testing-library/react-native';
+import { createMMKV } from 'react-native-mmkv';
+import { createStore } from 'zustand';
+
+import type { LocationProvider, Network, TokenStore } from '@/models/dependencies';
+import type { Position } from '@/models/geo';
+
+import { DEFAULT_CONDITIONS, type DeviceConditions } from '../../dev/simulation/deviceConditions';
+import { createSimulatedLocation } from '../../dev/simulation/simulatedLocation';
+import { createSimulatedNetwork } from '../../dev/simulation/simulatedNetwork';
+import { createTestNetwork, formatRequest } from './testNetwork';
+
+export interface TestConditions extends DeviceConditions {
+  /** Defaults to the current position. */
+  lastKnownPosition?: Position;
+}
+
+export type TestDevice = ReturnType<typeof createTestDevice>;
+
+function createMemoryTokenStore(): TokenStore {
+  let storedToken: string | null = null;
+  return {
+    getToken: () => storedToken,
+    setToken: (token) => {
+      storedToken = token;
+    },
+    deleteToken: async () => {
+      storedToken = null;
+    },
+  };
+}
+
+/** A phone whose data outlives the app. By default it is online in Point Pleasant, WV. */
+export function createTestDevice(initialConditions: Partial<TestConditions> = {}) {
+  const conditions = createStore<TestConditions>(() => ({
+    ...DEFAULT_CONDITIONS,
+    ...initialConditions,
+  }));
+  const { network: testNetwork, failRequests, delayNextResponse } = createTestNetwork();
+  const simulatedNetwork = createSimulatedNetwork(conditions, testNetwork);
+  const simulatedLocation = createSimulatedLocation(conditions);
+  const requests: string[] = [];
+
+  const network: Network = {
+    ...simulatedNetwork,
+    fetch: (request, init) => {
+      requests.push(formatRequest(request));
+      return simulatedNetwork.fetch(request, init);
+    },
+  };
+  const location: LocationProvider = {
+    ...simulatedLocation,
+    getLastKnownPosition: async () =>
+      conditions.getState().lastKnownPosition ?? simulatedLocation.getLastKnownPosition(),
+  };
+
+  return {
+    // Under Jest, each createMMKV call returns a new in-memory instance.
+    dependencies: {
+      storage: createMMKV(),
+      tokenStore: createMemoryTokenStore(),
+      location,
+      network,
+    },
+    /** Every request that the app attempted, as "METHOD /path?query". */
+    requests,
+    failRequests,
+    delayNextResponse,
+    setConditions(changes: Partial<TestConditions>) {
+      act(() => conditions.setState(changes));
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { spawn } from 'node:child_process';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import type { Socket } from 'node:net';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+const SERVER_DIRECTORY = path.join(__dirname, '../../server');
+
+export interface WorkerServer {
+  pid: number;
+  apiUrl: string;
+  controlUrl: string;
+}
+
+async function startServer(): Promise<WorkerServer> {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'test/serve.ts'], {
+    cwd: SERVER_DIRECTORY,
+    env: { ...process.env, PORT: '0' },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const addressLine = await new Promise<string>((resolve, reject) => {
+    createInterface(child.stdout).once('line', resolve);
+    child.once('exit', (code) =>
+      reject(new Error(`server/test/serve.ts exited with code ${code}`)),
+    );
+  });
+  child.stdout.pipe(process.stderr);
+  // The server outlives this test file. setup/globalTeardown.js stops it.
+  (child.stdout as Socket).unref();
+  child.unref();
+  return { ...JSON.parse(addressLine), pid: child.pid };
+}
+
+/** Returns this Jest worker's server, which the first test file that needs it starts. */
+export async function getWorkerServer(): Promise<WorkerServer> {
+  const recordPath = `${process.env.TEST_SERVER_DIRECTORY}/${process.env.JEST_WORKER_ID}.json`;
+  if (!existsSync(recordPath)) writeFileSync(recordPath, JSON.stringify(await startServer()));
+  return JSON.parse(readFileSync(recordPath, 'utf8'));
+}
