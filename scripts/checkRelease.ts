@@ -12,6 +12,8 @@ const FORBIDDEN_SOURCE = /^\/(dev|server|__tests__)\/|node_modules\/@?maplibre/;
 const PREBUILD_INPUTS = ['package.json', 'app.config.ts', 'assets'];
 const IOS_USAGE_KEYS = [
   'NSCameraUsageDescription',
+  // expo-dev-client adds this key, with a build phase that removes it from a release.
+  'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
