@@ -4,3 +4,4 @@ export { findMap } from './testMap';
 export { offsetNorth, server, TEST_POINT, type TestUser } from './testServer';
 export { getOpenedUrls, openDeepLink, pressHardwareBack, returnToForeground } from './testSystem';
 export { advanceTimers } from './testTimers';
+export * from './userActions';
