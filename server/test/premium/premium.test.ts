@@ -1,7 +1,9 @@
 import { range } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
+import { grantPremiumCommand } from '../../src/cli/commands/grantPremium.js';
 import { createDependencies } from '../../src/dependencies.js';
 import { grantPremium } from '../../src/modules/premium/premium.service.js';
+import { runCommand } from '../support/commands.js';
 import { createTestUser } from '../support/factories.js';
 import { setUpTestServer, startExtraServer } from '../support/setUp.js';
 
@@ -120,5 +122,30 @@ describe('a complimentary plan', () => {
     await grantPremium(db, user.id, 0);
 
     expect(await getIsPremium(user)).toBe(false);
+  });
+});
+
+describe('admin grant-premium', () => {
+  function runGrantPremium(email, days) {
+    return runCommand(grantPremiumCommand, databaseUrl, [email, '--days', days]);
+  }
+
+  it('gives Premium for the number of days, whatever the letter case of the email', async () => {
+    const user = await createTestUser(db, { email: 'ada@lorepike.test' });
+
+    await runGrantPremium('Ada@Lorepike.test', '30');
+
+    const { body } = await api.get('/me').set(user.headers);
+    expect(Math.round((Date.parse(body.premiumExpiresAt) - Date.now()) / 86_400_000)).toBe(30);
+  });
+
+  it('rejects an unknown email', async () => {
+    await expect(runGrantPremium('ada@lorepike.test', '30')).rejects.toThrow('No user has email');
+  });
+
+  it.each(['-1', '1.5', 'month', '36501'])('rejects --days %s', async (days) => {
+    await expect(runGrantPremium('ada@lorepike.test', days)).rejects.toThrow(
+      'integer from 0 to 36500',
+    );
   });
 });

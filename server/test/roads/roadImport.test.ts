@@ -4,12 +4,14 @@ import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { gzipSync } from 'node:zlib';
 import { afterAll, describe, expect, it } from 'vitest';
+import { importRoadsCommand } from '../../src/cli/commands/importRoads.js';
 import { readRoadFile } from '../../src/modules/roads/roadFile.js';
 import { importRoads } from '../../src/modules/roads/roads.service.js';
+import { runCommand } from '../support/commands.js';
 import { ARCH_ROAD, buildRoad, SOUTHEAST, SOUTHWEST, toPoint } from '../support/roadFactories.js';
 import { setUpTestServer } from '../support/setUp.js';
 
-const { db, dependencies } = await setUpTestServer();
+const { db, databaseUrl, dependencies } = await setUpTestServer();
 const directory = await mkdtemp(join(tmpdir(), 'lorepike-roads-'));
 afterAll(() => rm(directory, { recursive: true }));
 
@@ -127,5 +129,16 @@ describe('importRoads', () => {
     await expect(importRoads(db, [])).rejects.toThrow('no LineString with a highway tag');
 
     expect(await getRoadDistanceM()).toBe(ARCH_DISTANCE_M);
+  });
+});
+
+describe('admin import-roads', () => {
+  it('imports a file of more than one batch and prints the counts', async () => {
+    const filePath = join(directory, 'many.geojsonseq');
+    await writeFile(filePath, `${formatFeature()}\n`.repeat(2001));
+
+    const output = await runCommand(importRoadsCommand, databaseUrl, [filePath]);
+
+    expect(output).toBe('Roads: 2001 imported as 2001 edges.');
   });
 });

@@ -131,6 +131,15 @@ describe('GET /trips/:id/suggestions with roads', () => {
     expect(suggestion.addedTimeS).toBe(longerTrip.routeTimeS - testTrip.trip.routeTimeS);
   });
 
+  it('does not report a case outside the network as adding no time', async () => {
+    const testTrip = await createArchTrip();
+    await createTestCase(db, { lat: 0.5, lng: 0.5 });
+
+    const [suggestion] = await getSuggestions(testTrip, { maxDetourS: 7200 });
+
+    expect(Math.round(suggestion.addedTimeS / 60)).toBe(48);
+  });
+
   // 3.3 km from the road and back at 20 mph is 746 s.
   it.each([
     [720, 0],

@@ -24,11 +24,11 @@ async function postSurprise(body, user) {
 }
 
 function seedMathRandom() {
-  const integers = fc.sample(fc.nat(999), { seed: SEED, numRuns: 10_000, unbiased: true });
-  vi.spyOn(Math, 'random').mockImplementation(() => integers.pop() / 1000);
+  const [integers] = fc.sample(fc.infiniteStream(fc.nat(999)), { seed: SEED, unbiased: true });
+  vi.spyOn(Math, 'random').mockImplementation(() => integers.next().value / 1000);
 }
 
-/** Creates a 5 x 5 grid around TEST_POINT: few enough cases that SQL's random sample has them all. */
+/** Creates a 5 x 5 grid around TEST_POINT: few enough that SQL's random sample has them all. */
 function createCaseGrid(spacingDegrees, overrides = {}) {
   const rows = range(25).map((index) => ({
     lat: TEST_POINT.lat + (Math.floor(index / 5) - 2) * spacingDegrees,
@@ -84,6 +84,15 @@ describe('POST /trips/surprise', () => {
     const responses = await Promise.all(range(10).map(() => postSurprise(THREE_HOURS)));
 
     expect(Math.min(...responses.map(({ body }) => body.stops.length))).toBeGreaterThanOrEqual(4);
+  });
+
+  it('fits 4 stops in 3 hours although the nearest case leads away from them', async () => {
+    seedMathRandom();
+    const [, ...townIds] = await createCasesAtKm(db, [-20, 80, 80.5, 81, 81.5]);
+
+    const response = await postSurprise(THREE_HOURS);
+
+    expect(response.body.stopIds).toEqual(townIds);
   });
 
   it('draws different stops for the same request', async () => {

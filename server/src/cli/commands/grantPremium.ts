@@ -1,9 +1,8 @@
 import { Command, InvalidArgumentError } from 'commander';
-import { OperatorError } from '../../common/operatorError.js';
 import { parseDatabaseUrl } from '../../config.js';
 import { runWithDatabase } from '../../db/database.js';
 import { grantPremium } from '../../modules/premium/premium.service.js';
-import { findUserByEmail } from '../../modules/users/users.repository.js';
+import { getUserByEmail } from '../users.js';
 
 const MAX_DAY_COUNT = 36_500;
 
@@ -13,8 +12,7 @@ export const grantPremiumCommand = new Command('grant-premium')
   .requiredOption('--days <count>', 'its length from now; 0 ends it', parseDayCount)
   .action((email: string, { days }: { days: number }) =>
     runWithDatabase(parseDatabaseUrl(process.env), async (db) => {
-      const user = await findUserByEmail(db, email.trim().toLowerCase());
-      if (!user) throw new OperatorError(`No user has the email ${email}. They must sign in once.`);
+      const user = await getUserByEmail(db, email);
       const { isPremium, premiumExpiresAt } = await grantPremium(db, user.id, days);
       const plan = isPremium ? `Premium until ${premiumExpiresAt?.toISOString()}` : 'no Premium';
       console.log(`${user.email} has ${plan}.`);

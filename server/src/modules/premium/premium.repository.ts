@@ -20,7 +20,7 @@ export async function lockSubscription(
   return row?.userId;
 }
 
-/** Locks in id order, so that two opposite transfers cannot deadlock. Returns the ids that exist. */
+/** Locks in id order, so that opposite transfers cannot deadlock. Returns the ids that exist. */
 export async function lockUsers(transaction: Database, userIds: string[]): Promise<string[]> {
   const rows = await transaction
     .selectFrom('users')

@@ -7,7 +7,7 @@ export interface Subscription {
 
 /** What a store adapter implements on the server. */
 export interface ReceiptVerifier {
-  /** Returns the subscription's current state, or undefined if the store did not issue `receipt`. */
+  /** Returns the subscription's current state, or undefined if `receipt` is not valid. */
   verifyReceipt(receipt: string): Promise<Subscription | undefined>;
 }
 

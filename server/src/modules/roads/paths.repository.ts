@@ -1,7 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Coordinates } from '../../common/schemas.js';
 import type { Database } from '../../db/database.js';
-import type { DriveCost } from '../routing/engine.js';
 import type { LngLat } from '../routing/routing.schemas.js';
 
 const MAX_SNAP_DISTANCE_M = 40_000;
@@ -26,7 +25,9 @@ export interface RoadPathQuery {
   pairs: IndexPair[];
 }
 
-export interface RoadPathCost extends IndexPair, DriveCost {
+export interface RoadPathCost extends IndexPair {
+  distanceM: number;
+  timeS: number;
   /** The part of `distanceM` that lies between the end points and the network. */
   offNetworkM: number;
 }

@@ -22,7 +22,7 @@ import {
   type RoadPathQuery,
 } from './paths.repository.js';
 
-/** Routing has a pool of its own, so that slow path searches leave other requests their connections. */
+/** Routing has a pool of its own, so that slow searches cannot starve other requests. */
 export const ROUTING_POOL_SIZE = 4;
 const STATEMENT_TIMEOUT_MS = 5000;
 const QUERY_CANCELED_SQLSTATE = '57014';
@@ -62,7 +62,7 @@ export function createRoadEngine(
       destinations.map((_, destinationIndex) => ({ originIndex, destinationIndex })),
     );
     for (const path of await searchPaths(findRoadPathCosts, { origins, destinations, pairs })) {
-      getElement(rows, path.originIndex)[path.destinationIndex] = path;
+      getElement(rows, path.originIndex)[path.destinationIndex] = toDriveCost(path);
     }
     return (originIndex, destinationIndex) =>
       getElement(getElement(rows, originIndex), destinationIndex);
@@ -79,7 +79,7 @@ export function createRoadEngine(
       if (!path) return estimateDrive(origin, destination);
       const [start, end] = [toLngLat(origin), toLngLat(destination)];
       const line = [start, ...differenceWith(path.line, [start, end], isEqual), end];
-      return { distanceM: path.distanceM, timeS: path.timeS, isEstimate: false, line };
+      return { ...toDriveCost(path), line };
     });
   }
 
@@ -98,10 +98,14 @@ function runWithTimeout<Result>(
     .setIsolationLevel('repeatable read')
     .execute(async (transaction) => {
       await sql`SET LOCAL statement_timeout = ${sql.lit(timeoutMs)}`.execute(transaction);
-      // The planner's cost for PostGIS functions triggers JIT compilation, which outlasts the query.
+      // PostGIS's high function costs can trigger JIT compilation, which outlasts the query.
       await sql`SET LOCAL jit = off`.execute(transaction);
       return action(transaction);
     });
+}
+
+function toDriveCost({ distanceM, timeS }: RoadPathCost): DriveCost {
+  return { distanceM, timeS, isEstimate: false };
 }
 
 function isStatementTimeoutError(error: unknown): boolean {

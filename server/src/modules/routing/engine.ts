@@ -4,10 +4,10 @@ import type { LngLat } from './routing.schemas.js';
 export interface DriveCost {
   distanceM: number;
   timeS: number;
+  isEstimate: boolean;
 }
 
 export interface Drive extends DriveCost {
-  isEstimate: boolean;
   /** Starts at the origin and ends at the destination. */
   line: LngLat[];
 }

@@ -8,7 +8,7 @@ import type { Trip } from './trips.schemas.js';
 import { getTripAtVersion, updateTrip } from './trips.service.js';
 import { getWaypoints } from './waypoints.js';
 
-/** Reorders the stops after the first for the shortest drive. Unpublished stops keep their index. */
+/** Orders the stops for the shortest drive. The first and any unpublished ones keep their index. */
 export async function autoRouteTrip(
   dependencies: Dependencies,
   user: User,

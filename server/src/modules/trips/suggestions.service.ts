@@ -2,10 +2,11 @@ import { sortBy } from 'es-toolkit';
 import type { Page } from '../../common/pagination.js';
 import type { Coordinates } from '../../common/schemas.js';
 import type { Dependencies } from '../../dependencies.js';
+import type { CaseSummary } from '../cases/cases.schemas.js';
 import { getElement } from '../routing/arrays.js';
 import { getCorridorSections } from '../routing/corridor.js';
-import type { RoutingEngine } from '../routing/engine.js';
-import { getMaxDriveDistanceM } from '../routing/estimate.js';
+import type { DriveCost, RoutingEngine } from '../routing/engine.js';
+import { estimateDrive, getMaxDriveDistanceM } from '../routing/estimate.js';
 import { getRateLimitedEngine } from '../routing/routing.service.js';
 import { findBestInsertIndex, getPathCost, type LegCost } from '../routing/stopOrder.js';
 import { findCasesAlongCorridor } from './suggestions.repository.js';
@@ -15,8 +16,17 @@ import { getAccessPoint, getWaypoints } from './waypoints.js';
 
 /** Bounds the size of the matrices. */
 const MAX_CANDIDATES = 40;
+/** Stands for the candidate in a path of waypoint indexes. */
+const CANDIDATE_INDEX = -1;
 
-interface Detour extends Omit<Suggestion, 'case'> {
+/** A case with its drives from and to each waypoint of the trip. */
+interface Candidate {
+  summary: CaseSummary;
+  arrivals: DriveCost[];
+  departures: DriveCost[];
+}
+
+interface Detour extends Suggestion {
   /** The driving time from the trip's first waypoint; negative for a case that goes before it. */
   arrivalTimeS: number;
 }
@@ -38,50 +48,63 @@ export async function listSuggestions(
     limit: MAX_CANDIDATES,
   });
   const engine = getRateLimitedEngine(dependencies, ownerId);
-  const getLegTimeS = await calculateLegTimes(engine, trip, cases.map(getAccessPoint));
-
-  const suggestions = cases
-    .map((summary, index) => ({ case: summary, ...findBestDetour(trip, index, getLegTimeS) }))
+  const suggestions = (await calculateCandidateDrives(engine, getWaypoints(trip), cases))
+    .map((candidate) => findBestDetour(trip, candidate))
     .filter(({ addedTimeS }) => addedTimeS <= maxDetourS);
   return { items: sortBy(suggestions, ['insertIndex', 'arrivalTimeS']), nextCursor: null };
 }
 
-/** Point indexes count the trip's waypoints first and then `candidates`. */
-async function calculateLegTimes(
+async function calculateCandidateDrives(
   engine: RoutingEngine,
-  trip: Trip,
-  candidates: Coordinates[],
-): Promise<LegCost> {
-  const waypoints = getWaypoints(trip);
-  const [toCandidates, fromCandidates] = await Promise.all([
-    engine.getMatrix(waypoints, candidates),
-    engine.getMatrix(candidates, waypoints),
+  waypoints: Coordinates[],
+  cases: CaseSummary[],
+): Promise<Candidate[]> {
+  const accessPoints = cases.map(getAccessPoint);
+  const [arrivalMatrix, departureMatrix] = await Promise.all([
+    engine.getMatrix(waypoints, accessPoints),
+    engine.getMatrix(accessPoints, waypoints),
   ]);
-  return (fromIndex, toIndex) => {
-    if (toIndex >= waypoints.length)
-      return toCandidates(fromIndex, toIndex - waypoints.length).timeS;
-    if (fromIndex >= waypoints.length)
-      return fromCandidates(fromIndex - waypoints.length, toIndex).timeS;
-    return getElement(trip.legs, fromIndex).timeS;
-  };
+  return cases.map((summary, caseIndex) => ({
+    summary,
+    arrivals: waypoints.map((_, waypointIndex) => arrivalMatrix(waypointIndex, caseIndex)),
+    departures: waypoints.map((_, waypointIndex) => departureMatrix(caseIndex, waypointIndex)),
+  }));
 }
 
-function findBestDetour(trip: Trip, candidateIndex: number, getLegTimeS: LegCost): Detour {
+function findBestDetour(trip: Trip, candidate: Candidate): Detour {
   const waypoints = getWaypoints(trip);
   const path = [...waypoints.keys()];
-  const pointIndex = waypoints.length + candidateIndex;
-  const pathIndex = findBestInsertIndex(path, pointIndex, getLegTimeS, {
+  const getLegTimeS = createLegTimeLookup(trip, candidate);
+  const pathIndex = findBestInsertIndex(path, CANDIDATE_INDEX, getLegTimeS, {
     hasFixedStart: trip.origin !== null,
     hasFixedEnd: trip.destination !== null,
   });
-  const detourPath = path.toSpliced(pathIndex, 0, pointIndex);
+  const detourPath = path.toSpliced(pathIndex, 0, CANDIDATE_INDEX);
   const nextStopId = waypoints[pathIndex]?.stopId;
   return {
+    case: candidate.summary,
     addedTimeS: Math.max(0, getPathCost(detourPath, getLegTimeS) - getPathCost(path, getLegTimeS)),
     insertIndex: nextStopId ? trip.stopIds.indexOf(nextStopId) : trip.stopIds.length,
     arrivalTimeS:
       pathIndex === 0
-        ? -getLegTimeS(pointIndex, 0)
+        ? -getLegTimeS(CANDIDATE_INDEX, 0)
         : getPathCost(detourPath.slice(0, pathIndex + 1), getLegTimeS),
+  };
+}
+
+/**
+ * A candidate without road times is compared with estimates of the trip's legs too: on a long leg,
+ * the difference between an estimate and the road would outweigh the detour.
+ */
+function createLegTimeLookup(trip: Trip, { summary, arrivals, departures }: Candidate): LegCost {
+  if ([arrivals, departures].some((drives) => drives.every((drive) => drive.isEstimate))) {
+    const points = [...getWaypoints(trip), getAccessPoint(summary)];
+    return (fromIndex, toIndex) =>
+      estimateDrive(getElement(points, fromIndex), getElement(points, toIndex)).timeS;
+  }
+  return (fromIndex, toIndex) => {
+    if (toIndex === CANDIDATE_INDEX) return getElement(arrivals, fromIndex).timeS;
+    if (fromIndex === CANDIDATE_INDEX) return getElement(departures, toIndex).timeS;
+    return getElement(trip.legs, fromIndex).timeS;
   };
 }

@@ -1,4 +1,4 @@
-import { minBy, sample } from 'es-toolkit';
+import { minBy, sample, sortBy } from 'es-toolkit';
 import {
   findBestInsertIndex,
   getPathCost,
@@ -9,6 +9,7 @@ import {
 
 const TARGET_STOPS = 4;
 const MAX_STOPS = 8;
+const MAX_CHOICE_COUNT = 32;
 const ORIGIN_INDEX = 0;
 
 export interface SurpriseCandidate {
@@ -35,7 +36,7 @@ interface Insertion {
  * a lone stop is followed by the candidate nearest to it.
  */
 export function drawSurpriseStops(draw: SurpriseDraw): number[] {
-  const path = optimizePath(extendPath([ORIGIN_INDEX], draw), draw.getLegCost, false);
+  const path = optimizePath(drawPath(draw), draw.getLegCost, false);
   const [firstIndex, ...laterIndexes] = path.slice(1);
   if (firstIndex === undefined || laterIndexes.length > 0) return path.slice(1);
 
@@ -45,27 +46,28 @@ export function drawSurpriseStops(draw: SurpriseDraw): number[] {
   return finalStop ? [firstIndex, finalStop.pointIndex] : [firstIndex];
 }
 
-function extendPath(path: Path, draw: SurpriseDraw): Path {
-  const stopCount = path.length - 1;
-  const insertion = stopCount < MAX_STOPS ? drawInsertion(path, draw) : undefined;
-  return insertion ? extendPath(insertion.path, draw) : path;
+/**
+ * One distant stop can use the whole budget. While a draw has fewer than TARGET_STOPS stops, the
+ * next one chooses among fewer of the cheapest candidates. The last always takes the cheapest.
+ */
+function drawPath(draw: SurpriseDraw): Path {
+  let longestPath = [ORIGIN_INDEX];
+  for (let choiceCount = MAX_CHOICE_COUNT; choiceCount > 0; choiceCount--) {
+    const path = extendPath([ORIGIN_INDEX], draw, choiceCount);
+    if (countStops(path) >= TARGET_STOPS) return path;
+    if (path.length > longestPath.length) longestPath = path;
+  }
+  return longestPath;
 }
 
-function drawInsertion(path: Path, draw: SurpriseDraw): Insertion | undefined {
+/** Adds stops while any fits, each at random among the `choiceCount` cheapest. */
+function extendPath(path: Path, draw: SurpriseDraw, choiceCount: number): Path {
   const withinBudget = getInsertions(path, draw).filter(({ cost }) => cost <= draw.budget);
+  if (withinBudget.length === 0 || countStops(path) === MAX_STOPS) return path;
+
   const notFound = withinBudget.filter(({ isFound }) => !isFound);
-  const insertions = notFound.length > 0 ? notFound : withinBudget;
-
-  const maxCost = getMaxCostAfterNextStop(path, draw);
-  const withinShare = insertions.filter(({ cost }) => cost <= maxCost);
-  return withinShare.length > 0 ? sample(withinShare) : minBy(insertions, ({ cost }) => cost);
-}
-
-/** Shares the budget among the first stops, so that one distant draw cannot use all of it. */
-function getMaxCostAfterNextStop(path: Path, draw: SurpriseDraw): number {
-  const cost = getPathCost(path, draw.getLegCost);
-  const stopCount = path.length - 1;
-  return cost + (draw.budget - cost) / Math.max(TARGET_STOPS - stopCount, 1);
+  const choices = sortBy(notFound.length > 0 ? notFound : withinBudget, ['cost']);
+  return extendPath(sample(choices.slice(0, choiceCount)).path, draw, choiceCount);
 }
 
 function getInsertions(path: Path, draw: SurpriseDraw): Insertion[] {
@@ -77,6 +79,10 @@ function getInsertions(path: Path, draw: SurpriseDraw): Insertion[] {
     const extendedPath = path.toSpliced(insertIndex, 0, pointIndex);
     return { path: extendedPath, cost: getPathCost(extendedPath, draw.getLegCost), isFound };
   });
+}
+
+function countStops(path: Path): number {
+  return path.length - 1;
 }
 
 function getUnusedCandidates(path: Path, draw: SurpriseDraw): SurpriseCandidate[] {

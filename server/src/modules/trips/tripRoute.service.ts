@@ -10,8 +10,8 @@ import type { TripRoute } from './trips.schemas.js';
 import { getWaypoints, type Itinerary, type Waypoint } from './waypoints.js';
 
 /**
- * Returns `cached` unless the waypoints or the road network have changed. Besides an edit, the cause
- * can be a road import, or a moderator who unpublished a stop or moved its access point.
+ * Returns `cached` unless the waypoints or the road network have changed. Besides an edit, the
+ * cause can be a road import, or a moderator who unpublished a stop or moved its access point.
  */
 export async function resolveTripRoute(
   db: Database,
