@@ -58,8 +58,13 @@ CREATE TABLE cases (
   )
 );
 
-CREATE INDEX cases_point_index ON cases USING gist (point) WHERE status = 'approved';
-CREATE INDEX cases_map_point_index ON cases USING gist (map_point) WHERE status = 'approved';
+-- With the filter columns in these indexes, a filter that few cases pass reads only their rows.
+CREATE INDEX cases_point_index ON cases USING gist (point, category, access_type)
+  WHERE status = 'approved';
+CREATE INDEX cases_map_point_index ON cases USING gist (map_point, category, access_type)
+  WHERE status = 'approved';
+CREATE STATISTICS cases_filter_statistics (mcv) ON category, access_type FROM cases;
+
 CREATE INDEX cases_search_prefix_index ON cases (search_text) WHERE status = 'approved';
 CREATE INDEX cases_search_words_index ON cases USING gin (search_words) WHERE status = 'approved';
 CREATE INDEX cases_search_trigram_index ON cases USING gin (search_text gin_trgm_ops)

@@ -82,6 +82,18 @@ describe.each([NEARBY_URL, IN_VIEW_URL])('GET %s', (url) => {
     expect(await getTitles(url)).toEqual([]);
   });
 
+  it('merges several categories by distance, each case once', async () => {
+    await createTestCases(db, [
+      { title: 'First', category: 'uap' },
+      { title: 'Second', category: 'cryptid', ...offsetNorth(TEST_POINT, -1000) },
+      { title: 'Third', category: 'uap', ...offsetNorth(TEST_POINT, -2000) },
+    ]);
+
+    const titles = await getTitles(`${url}&categories=uap,cryptid,uap`);
+
+    expect(titles).toEqual(['First', 'Second', 'Third']);
+  });
+
   it('filters by categories and accessType', async () => {
     await createTestCases(db, [
       { title: 'Match', category: 'uap', accessType: 'any_time' },

@@ -54,6 +54,7 @@ describe('cases in GET /places/search', () => {
     ['mothman st', 'Mothman Statue'],
     ['statue moth', 'Mothman Statue'],
     ['mothmen', 'Mothman Statue'],
+    ['cemetary', 'Stull Cemetery'],
     ['devils cafe', 'Devil’s Café'],
     ["DEVIL'S CAFÉ", 'Devils Cafe'],
     ['mill and pond old', 'Mill & Pond (Old)'],

@@ -16,12 +16,12 @@ export function matchesCaseFilter({ categories, accessType }: CaseFilter): Expre
 
 /** True for a case whose point is inside `bbox` or on its edge. */
 export function isInBoundingBox(bbox: BoundingBox): Expression<SqlBool> {
-  // && uses the index but compares single-precision boxes, so BETWEEN makes the edges exact.
+  // && uses the index but compares single-precision boxes, so greatest() makes the edges exact.
+  // BETWEEN would make the planner count the box's selectivity twice, and sort every match.
   const conditions = splitAtAntimeridian(bbox).map(
     ({ west, south, east, north }) => sql<SqlBool>`(
       cases.map_point && ST_MakeLine(project_to_map(${west}, ${south}), project_to_map(${east}, ${north}))
-      AND cases.lng BETWEEN ${west} AND ${east}
-      AND cases.lat BETWEEN ${south} AND ${north})`,
+      AND greatest(${west} - cases.lng, cases.lng - ${east}, ${south} - cases.lat, cases.lat - ${north}) <= 0)`,
   );
   return eb.or(conditions);
 }

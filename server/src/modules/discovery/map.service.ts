@@ -18,6 +18,7 @@ export async function getMapMarkers(
 ): Promise<MapMarkers> {
   const grid = chooseGrid(bbox, limit);
   const cells = await findOccupiedCells(db, grid, filter);
+  if (cells.length === 0) return { pins: [], clusters: [] };
 
   const minCaseCount = cells
     .filter((cell) => isCellInside(cell, grid.level, bbox))

@@ -29,15 +29,10 @@ type NearestQuery = SelectQueryBuilder<DB, 'cases', NearestRow>;
 
 /** Lists cases within `radiusMi`, by haversine distance to the case point. */
 export async function findNearbyCases(db: Database, query: NearbyQuery): Promise<Page<NearbyCase>> {
-  const nearest = selectNearest(db, sql`cases.point <-> ${toGeography(query)}`, query);
-  const rows = await db
-    .selectFrom(nearest.as('nearest'))
-    .selectAll()
-    .where('distance', '<=', query.radiusMi * METERS_PER_MILE)
-    .orderBy('distance')
-    .orderBy('id')
-    .execute();
-  const { items, nextCursor } = createPage(rows, PAGE_SIZE, toCursor);
+  const scans = createIndexScans(db, sql`cases.point <-> ${toGeography(query)}`, query);
+  const rows = await mergeIndexScans(db, scans);
+  const rowsInRadius = rows.filter((row) => row.distance <= query.radiusMi * METERS_PER_MILE);
+  const { items, nextCursor } = createPage(rowsInRadius, PAGE_SIZE, toCursor);
   return {
     items: items.map((row) => ({ ...toCaseSummary(row), distanceM: row.distance })),
     nextCursor,
@@ -49,30 +44,38 @@ export async function findCasesInView(
   db: Database,
   query: InViewQuery,
 ): Promise<Page<CaseSummary>> {
-  const nearest = splitAtAntimeridian(query.bbox).map((part) =>
-    selectNearest(db, getDistanceFromCenter(query.bbox, part), query).where(isInBoundingBox(part)),
-  );
-  const { rows } = await sql<NearestRow>`
-    SELECT * FROM (${sql.join(nearest, sql` UNION ALL `)}) AS nearest
-    ORDER BY distance, id`.execute(db);
-  const { items, nextCursor } = createPage(rows, PAGE_SIZE, toCursor);
+  const scans = splitAtAntimeridian(query.bbox).flatMap((part) => {
+    const distance = getDistanceFromCenter(query.bbox, part);
+    return createIndexScans(db, distance, query).map((scan) => scan.where(isInBoundingBox(part)));
+  });
+  const { items, nextCursor } = createPage(await mergeIndexScans(db, scans), PAGE_SIZE, toCursor);
   return { items: items.map(toCaseSummary), nextCursor };
 }
 
-// A radius filter or an id tie-break in this query would replace the nearest-neighbor index scan
-// with a sort of every match, so callers apply both outside it.
-function selectNearest(
+// A radius filter or an id tie-break here would replace the nearest-neighbor index scan with a sort
+// of every match. Each category has its own scan, because an ordered GiST scan cannot apply IN.
+function createIndexScans(
   db: Database,
   distance: RawBuilder<number>,
-  { cursor, ...filter }: CaseFilter & { cursor?: DistanceCursor },
-): NearestQuery {
-  const query = db
+  { categories, accessType, cursor }: CaseFilter & { cursor?: DistanceCursor },
+): NearestQuery[] {
+  let scan = db
     .selectFrom('cases')
     .select([...CASE_SUMMARY_COLUMNS, distance.as('distance')])
-    .where(matchesCaseFilter(filter))
+    .where(matchesCaseFilter({ accessType }))
     .orderBy('distance')
     .fetch(PAGE_SIZE + 1, 'with ties');
-  return cursor ? query.where(isAfterCursor(distance, cursor)) : query;
+  if (cursor) scan = scan.where(isAfterCursor(distance, cursor));
+  if (!categories?.length) return [scan];
+  return [...new Set(categories)].map((category) => scan.where('category', '=', category));
+}
+
+async function mergeIndexScans(db: Database, scans: NearestQuery[]): Promise<NearestRow[]> {
+  const { rows } = await sql<NearestRow>`
+    SELECT * FROM (${sql.join(scans, sql` UNION ALL `)}) AS nearest
+    ORDER BY distance, id
+    LIMIT ${PAGE_SIZE + 1}`.execute(db);
+  return rows;
 }
 
 function isAfterCursor(distance: RawBuilder<number>, cursor: DistanceCursor): Expression<SqlBool> {

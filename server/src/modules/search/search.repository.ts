@@ -61,7 +61,11 @@ export function findCasesByWordPrefix(db: Database, term: SearchTerm): Promise<C
 }
 
 export function findSimilarCases(db: Database, term: SearchTerm): Promise<CaseSummary[]> {
-  return findBestCandidates(db, term, hasSimilarWords);
+  return db.transaction().execute(async (transaction) => {
+    // The default of 0.6 misses one wrong letter in the middle of a word, as in "cemetary".
+    await sql`SET LOCAL pg_trgm.word_similarity_threshold = 0.5`.execute(transaction);
+    return findBestCandidates(transaction, term, hasSimilarWords);
+  });
 }
 
 async function findBestCandidates(
