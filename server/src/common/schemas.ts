@@ -16,8 +16,13 @@ export const timestampInputSchema = z.iso
   .transform((text) => new Date(text))
   .refine((date) => date.getTime() >= 0, 'must not be before 1970');
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+// PostgreSQL raises an underflow error on arithmetic with values such as 5e-324.
+function flushToZero(degrees: number): number {
+  return Math.abs(degrees) < Number.EPSILON ? 0 : degrees;
+}
+
+export const latitudeSchema = z.number().min(-90).max(90).overwrite(flushToZero);
+export const longitudeSchema = z.number().min(-180).max(180).overwrite(flushToZero);
 export const coordinatesSchema = nameSchema(
   'Coordinates',
   z.object({ lat: latitudeSchema, lng: longitudeSchema }),
@@ -41,7 +46,7 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
 /** Converts decimal text to a number. Other values, "" included, are left for a schema to reject. */
 function parseDecimal(value: unknown): unknown {
   const isDecimal =
-    typeof value === 'string' && /^-?(\d+(\.\d*)?|\.\d+)(e[+-]?\d{1,2})?$/i.test(value.trim());
+    typeof value === 'string' && /^-?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(value.trim());
   return isDecimal ? Number(value) : value;
 }
 

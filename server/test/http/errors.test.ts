@@ -42,6 +42,15 @@ describe('a bad parameter', () => {
   });
 });
 
+it.each([
+  '/cases/in-view?bbox=-180,-90,180,90',
+  '/cases/in-view?bbox=180,0,-180,0',
+  '/cases/in-view?bbox=5e-324,5e-324,1,1',
+  '/cases/nearby?lat=90&lng=-180&radiusMi=100',
+])('accepts the extreme coordinates of GET %s', async (url) => {
+  expect((await api.get(url)).status).toBe(200);
+});
+
 describe('the error handler', () => {
   it('answers an unknown route with problem JSON', async () => {
     const response = await api.get('/unknown');
