@@ -4,6 +4,7 @@ import { createMapboxView } from '@/components/mapView/createMapboxView';
 import type { AppDependencies } from '@/models/dependencies';
 import { expoLocation } from '@/services/location/expoLocation';
 import { createDeviceNetwork } from '@/services/network/deviceNetwork';
+import { documentPhotoFiles } from '@/services/photos/documentPhotoFiles';
 import { secureTokenStore } from '@/services/storage/secureTokenStore';
 
 export function createPhoneDependencies(apiUrl: string): AppDependencies {
@@ -14,5 +15,6 @@ export function createPhoneDependencies(apiUrl: string): AppDependencies {
     tokenStore: secureTokenStore,
     location: expoLocation,
     network: createDeviceNetwork(),
+    photoFiles: documentPhotoFiles,
   };
 }

@@ -3,6 +3,7 @@ import type { AppDependencies, Network } from '@/models/dependencies';
 import { getDevApiUrl } from '../getDevApiUrl';
 import { createSimulatedLocation } from '../simulation/simulatedLocation';
 import { createSimulatedNetwork } from '../simulation/simulatedNetwork';
+import { createBrowserPhotoFiles } from './browserPhotoFiles';
 import { browserStorage, browserTokenStore } from './browserStorage';
 import { MapLibreView } from './map/MapLibreView';
 import { previewConditions } from './previewConditions';
@@ -34,5 +35,6 @@ export function createBrowserDependencies(): AppDependencies {
     tokenStore: browserTokenStore,
     location: createSimulatedLocation(previewConditions),
     network: createSimulatedNetwork(previewConditions, browserNetwork),
+    photoFiles: createBrowserPhotoFiles(),
   };
 }

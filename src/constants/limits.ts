@@ -6,3 +6,15 @@ export const FOUND_RADIUS_M = 500;
 export const DISPLAY_NAME_LENGTH = { min: 2, max: 30 } as const;
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_RESEND_DELAY_S = 60;
+
+export const CASE_TEXT_LENGTHS = {
+  title: { min: 3, max: 80 },
+  story: { min: 20, max: 5000 },
+  accessNote: { min: 0, max: 500 },
+  safetyNote: { min: 0, max: 500 },
+} as const;
+export const MAX_ACCESS_DISTANCE_M = 2000;
+export const MAX_PHOTO_COUNT = 5;
+export const COMMENT_LENGTH = { min: 1, max: 1000 } as const;
+export const REPORT_NOTE_LENGTH = { min: 0, max: 500 } as const;
+export const REJECT_REASON_LENGTH = { min: 1, max: 500 } as const;

@@ -31,6 +31,15 @@ export interface Network {
   subscribeToConnectivity: (listener: (isConnected: boolean) => void) => () => void;
 }
 
+/** The photos of unsent case forms, which must outlive the app's process. */
+export interface PhotoFiles {
+  /** Takes over the temporary file at `sourceUri`. */
+  saveFile: (fileName: string, sourceUri: string) => Promise<void>;
+  getFileUri: (fileName: string) => string;
+  readFile: (fileName: string) => Promise<Blob>;
+  deleteFile: (fileName: string) => void;
+}
+
 /** What an entry point hands to `App`: only the parts that have a second implementation. */
 export interface AppDependencies {
   apiUrl: string;
@@ -39,4 +48,5 @@ export interface AppDependencies {
   tokenStore: TokenStore;
   location: LocationProvider;
   network: Network;
+  photoFiles: PhotoFiles;
 }

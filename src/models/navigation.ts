@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { DocumentId } from './document';
+import type { QueueId } from './moderation';
 
 export type TabParamList = {
   Map: undefined;
@@ -15,6 +16,17 @@ export type RootStackParamList = {
   LocationSetup: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   CaseDetail: { caseId: string };
+  Comments: { caseId: string };
+  BlockedUsers: undefined;
+  ReportCase: { caseId: string };
+  SubmitCase: undefined;
+  Submissions: undefined;
+  EditSubmission: { caseId: string };
+  Moderation: undefined;
+  ModerationQueue: { queueId: QueueId };
+  CaseReview: { caseId: string };
+  EditCase: { caseId: string };
+  CompleteDraft: { draftId: string };
   SignIn: undefined;
   Achievements: undefined;
   Settings: undefined;

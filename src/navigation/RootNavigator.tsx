@@ -6,11 +6,22 @@ import { useStores } from '@/hooks/common/useRuntime';
 import type { RootStackParamList } from '@/models/navigation';
 import { AchievementsScreen } from '@/screens/account/AchievementsScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';
+import { BlockedUsersScreen } from '@/screens/comments/BlockedUsersScreen';
+import { CommentsScreen } from '@/screens/comments/CommentsScreen';
 import { CaseDetailScreen } from '@/screens/discover/CaseDetailScreen';
+import { CaseReviewScreen } from '@/screens/moderation/CaseReviewScreen';
+import { CompleteDraftScreen } from '@/screens/moderation/CompleteDraftScreen';
+import { EditCaseScreen } from '@/screens/moderation/EditCaseScreen';
+import { ModerationQueueScreen } from '@/screens/moderation/ModerationQueueScreen';
+import { ModerationScreen } from '@/screens/moderation/ModerationScreen';
+import { ReportCaseScreen } from '@/screens/moderation/ReportCaseScreen';
 import { DisclaimerScreen } from '@/screens/onboarding/DisclaimerScreen';
 import { LocationSetupScreen } from '@/screens/onboarding/LocationSetupScreen';
 import { DocumentScreen } from '@/screens/settings/DocumentScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { EditSubmissionScreen } from '@/screens/submissions/EditSubmissionScreen';
+import { SubmissionsScreen } from '@/screens/submissions/SubmissionsScreen';
+import { SubmitCaseScreen } from '@/screens/submissions/SubmitCaseScreen';
 
 import { TabNavigator } from './TabNavigator';
 
@@ -34,10 +45,21 @@ export function RootNavigator(): ReactElement {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: 'fade' }} />
           <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />
+          <Stack.Screen name="Comments" component={CommentsScreen} />
+          <Stack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+          <Stack.Screen name="Submissions" component={SubmissionsScreen} />
+          <Stack.Screen name="Moderation" component={ModerationScreen} />
+          <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
+          <Stack.Screen name="CaseReview" component={CaseReviewScreen} />
           <Stack.Screen name="Achievements" component={AchievementsScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           {/* Not `presentation: 'modal'`: on iOS that would cover toasts and dialogs. */}
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+            <Stack.Screen name="SubmitCase" component={SubmitCaseScreen} />
+            <Stack.Screen name="EditSubmission" component={EditSubmissionScreen} />
+            <Stack.Screen name="EditCase" component={EditCaseScreen} />
+            <Stack.Screen name="CompleteDraft" component={CompleteDraftScreen} />
+            <Stack.Screen name="ReportCase" component={ReportCaseScreen} />
             <Stack.Screen name="SignIn" component={SignInScreen} />
           </Stack.Group>
         </>

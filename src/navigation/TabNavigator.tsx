@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useInterruptedFormRecovery } from '@/hooks/photos/usePhotoPicker';
 import type { TabParamList } from '@/models/navigation';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
 import { MapScreen } from '@/screens/discover/MapScreen';
@@ -12,6 +13,8 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  useInterruptedFormRecovery();
+
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Map" component={MapScreen} />

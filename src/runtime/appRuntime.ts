@@ -2,11 +2,12 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { QUERY_KEYS } from '@/constants/queryKeys';
 import type { AppDependencies } from '@/models/dependencies';
-import { createApiClient, type ApiClient } from '@/services/api/client';
+import { type ApiClient, createApiClient } from '@/services/api/client';
 import { getErrorMessage } from '@/services/api/errorMessages';
-import { createCaseCache, type CaseCache } from '@/services/storage/caseCache';
+import { type CaseCache, createCaseCache } from '@/services/storage/caseCache';
 import { createSyncEngine, type SyncEngine } from '@/services/sync/syncEngine';
-import { createAppStores, type AppStores } from '@/stores/appStores';
+import { type AppStores, createAppStores } from '@/stores/appStores';
+import { subscribeToPhotoRemovals } from '@/stores/draftStore';
 import { getActiveUserId } from '@/stores/sessionStore';
 
 import { createQueryClient } from './queryClient';
@@ -25,6 +26,7 @@ export interface AppRuntime extends AppDependencies {
 export function createAppRuntime(dependencies: AppDependencies): AppRuntime {
   const caseCache = createCaseCache(dependencies.storage);
   const stores = createAppStores(dependencies.storage, caseCache);
+  subscribeToPhotoRemovals(stores.drafts, dependencies.photoFiles);
   const queryClient = createQueryClient(stores);
   const sessionManager = createSessionManager({ ...dependencies, stores, caseCache, queryClient });
 

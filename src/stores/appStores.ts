@@ -5,9 +5,10 @@ import type { KeyValueStorage } from '@/models/dependencies';
 import type { LibraryState } from '@/models/library';
 import type { CaseCache } from '@/services/storage/caseCache';
 
-import { createConnectivityStore, type ConnectivityState } from './connectivityStore';
+import { type ConnectivityState, createConnectivityStore } from './connectivityStore';
 import { resetStore } from './createPersistedStore';
 import { createDeferredActionStore, type DeferredActionState } from './deferredActionStore';
+import { createDraftStore, type DraftState } from './draftStore';
 import { createFilterStore } from './filterStore';
 import { createLibraryStore } from './libraryStore';
 import { createPreferencesStore, type PreferencesState } from './preferencesStore';
@@ -17,6 +18,7 @@ import { createToastStore, type ToastState } from './toastStore';
 export interface AppStores {
   afterSignIn: StoreApi<DeferredActionState>;
   connectivity: StoreApi<ConnectivityState>;
+  drafts: StoreApi<DraftState>;
   filter: StoreApi<CaseFilter>;
   library: StoreApi<LibraryState>;
   preferences: StoreApi<PreferencesState>;
@@ -28,6 +30,7 @@ export function createAppStores(storage: KeyValueStorage, caseCache: CaseCache):
   return {
     afterSignIn: createDeferredActionStore(),
     connectivity: createConnectivityStore(),
+    drafts: createDraftStore(storage),
     filter: createFilterStore(),
     library: createLibraryStore(storage, caseCache),
     preferences: createPreferencesStore(storage),
@@ -38,6 +41,7 @@ export function createAppStores(storage: KeyValueStorage, caseCache: CaseCache):
 
 /** Resets every store that holds data of the signed-in user. */
 export function resetUserStores(stores: AppStores): void {
+  resetStore(stores.drafts);
   resetStore(stores.library);
   resetStore(stores.session);
   resetStore(stores.toast);

@@ -1,4 +1,6 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
+import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict';
 
 import type { Place } from '@/models/case';
 
@@ -21,6 +23,12 @@ export function formatCount(count: number, noun: string): string {
 
 export function formatDate(isoTime: string): string {
   return format(isoTime, 'MMM d, yyyy');
+}
+
+export function formatTimeAgo(isoTime: string): string {
+  // The difference is negative when the phone's clock is behind the server's.
+  if (differenceInMinutes(Date.now(), isoTime) < 1) return 'just now';
+  return formatDistanceToNowStrict(isoTime, { addSuffix: true });
 }
 
 export function formatPlace({ kind, name, state }: Place): string {

@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CasePhoto } from '@/components/photos/CasePhoto';
 import { radii } from '@/constants/theme';
-import { useRuntime } from '@/hooks/common/useRuntime';
 import type { CaseSummary } from '@/models/case';
+import { getCaseStatus } from '@/utils/case';
 
 import { SceneArt } from '../common/SceneArt';
 
@@ -15,18 +15,12 @@ interface CaseThumbnailProps {
 
 /** The case's first photo over its cover art, which shows whenever the photo does not. */
 export function CaseThumbnail({ caseSummary, size }: CaseThumbnailProps): ReactElement {
-  const { apiUrl } = useRuntime();
   const { coverScene, thumbnailUrl } = caseSummary;
   return (
     <View style={[styles.frame, { width: size, height: size }]}>
       <SceneArt scene={coverScene} />
       {thumbnailUrl !== null && (
-        <Image
-          source={{ uri: apiUrl + thumbnailUrl }}
-          recyclingKey={thumbnailUrl}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
+        <CasePhoto url={thumbnailUrl} isPublic={getCaseStatus(caseSummary) === 'approved'} />
       )}
     </View>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { SubmitCaseButton } from '@/components/submissions/SubmitCaseButton';
 import { useLocateUser } from '@/hooks/map/useMapCamera';
 import type { CameraTarget } from '@/models/map';
 
@@ -15,6 +16,7 @@ export function MapButtons({ onListPress, onLocated }: MapButtonsProps): ReactEl
   return (
     <>
       <RoundButton icon="list" label="List cases in view" onPress={onListPress} />
+      <SubmitCaseButton />
       <RoundButton
         icon="navigate-outline"
         label="Show my location"

@@ -13,18 +13,19 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 interface PagedQueryOptions<Item> {
   queryKey: QueryKey;
   getPage: (request: PageRequest) => Promise<Page<Item>>;
+  staleTime?: number;
 }
 
-function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
+export function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
 
 export function usePagedQuery<Item>({
-  queryKey,
   getPage,
+  ...options
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   return useInfiniteQuery({
-    queryKey,
+    ...options,
     queryFn: ({ pageParam, signal }) => getPage({ cursor: pageParam, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,

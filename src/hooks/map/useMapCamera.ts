@@ -13,7 +13,7 @@ import { usePosition } from '../location/usePosition';
 const REGION_ZOOM = 7;
 export const TOWN_ZOOM = 9.5;
 
-const CONTIGUOUS_US: CameraTarget = { bbox: [-125, 24.5, -66.9, 49.4] };
+export const CONTIGUOUS_US: CameraTarget = { bbox: [-125, 24.5, -66.9, 49.4] };
 
 /** Starts at the origin. If that is not known yet, moves to it once, when it becomes known. */
 export function useInitialCamera(mapRef: RefObject<MapViewHandle | null>): CameraTarget {

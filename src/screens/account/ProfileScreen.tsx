@@ -8,6 +8,8 @@ import { SessionExpiredNotice } from '@/components/account/SessionExpiredNotice'
 import { SignInCard } from '@/components/account/SignInCard';
 import { AchievementsSummary } from '@/components/achievements/AchievementsSummary';
 import { ScrollBody } from '@/components/common/ScrollBody';
+import { ModerationLink } from '@/components/moderation/ModerationLink';
+import { SubmissionsSummary } from '@/components/submissions/SubmissionsSummary';
 import { useCurrentUser, useHasActiveSession } from '@/hooks/account/useSession';
 
 export function ProfileScreen(): ReactElement {
@@ -21,7 +23,9 @@ export function ProfileScreen(): ReactElement {
         {user ? (
           <>
             {!hasActiveSession && <SessionExpiredNotice />}
+            {user.role === 'moderator' && <ModerationLink />}
             <AchievementsSummary />
+            <SubmissionsSummary />
             <AccountSection user={user} />
           </>
         ) : (

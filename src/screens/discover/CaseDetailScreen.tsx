@@ -7,12 +7,15 @@ import { CaseHeading } from '@/components/cases/CaseHeading';
 import { CaseLoadState } from '@/components/cases/CaseLoadState';
 import { CaseStory } from '@/components/cases/CaseStory';
 import { UnlistedCaseNotice } from '@/components/cases/UnlistedCaseNotice';
+import { CommentsLink } from '@/components/comments/CommentsLink';
 import { CoverScreen } from '@/components/common/CoverScreen';
 import { RoundButton } from '@/components/common/RoundButton';
-import { SceneArt } from '@/components/common/SceneArt';
 import { Screen } from '@/components/common/Screen';
 import { ScrollBody } from '@/components/common/ScrollBody';
 import { Text } from '@/components/common/Text';
+import { CaseMenu } from '@/components/moderation/CaseMenu';
+import { CaseCover } from '@/components/photos/CaseCover';
+import { SubmissionStatus } from '@/components/submissions/SubmissionStatus';
 import { useCase } from '@/hooks/cases/useCase';
 import { useShareCase } from '@/hooks/cases/useCaseActions';
 import type { ScreenProps } from '@/models/navigation';
@@ -35,21 +38,26 @@ export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>): ReactEle
   return (
     <CoverScreen
       title={caseRecord.title}
-      cover={<SceneArt scene={caseRecord.coverScene} />}
+      cover={<CaseCover caseRecord={caseRecord} />}
       actions={
-        status === 'approved' && (
-          <RoundButton icon="share-outline" label="Share" onPress={() => shareCase(caseRecord)} />
-        )
+        <>
+          {status === 'approved' && (
+            <RoundButton icon="share-outline" label="Share" onPress={() => shareCase(caseRecord)} />
+          )}
+          <CaseMenu caseRecord={caseRecord} />
+        </>
       }
     >
       <CaseHeading caseSummary={caseRecord} />
       {status === 'approved' && <CaseActions caseSummary={caseRecord} />}
       {status === 'unpublished' && <UnlistedCaseNotice caseSummary={caseRecord} />}
+      {isFullCase(caseRecord) && <SubmissionStatus fullCase={caseRecord} />}
       <CaseBadges caseSummary={caseRecord} />
       {isFullCase(caseRecord) ? (
         <>
           <CaseStory story={caseRecord.story} />
           {status !== 'unpublished' && <CaseAccessCard fullCase={caseRecord} />}
+          {status === 'approved' && <CommentsLink caseId={caseRecord.id} />}
           {caseRecord.credit !== null && (
             <Text variant="caption" color="textSecondary" align="center">
               Credit: {caseRecord.credit}

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { BlockedUsersLink } from '@/components/comments/BlockedUsersLink';
 import { RowGroup } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
@@ -44,6 +45,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onChange={(value) => preferences.setState({ appearance: value })}
           />
         </Section>
+        <BlockedUsersLink />
         <Section title="About">
           <RowGroup>
             {DOCUMENT_LINKS.map(({ documentId, icon }) => (

@@ -1,6 +1,7 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import type { ErrorCode, Problem } from '@/models/api';
+import { ACCESS_TOO_FAR_MESSAGE } from '@/models/caseForm';
 
 import { LocationError } from '../location/position';
 import { ApiError, NetworkError } from './errors';
@@ -21,6 +22,20 @@ export const ERROR_MESSAGES = {
 
   case_not_found: 'This case is no longer listed.',
   too_far_from_case: 'Get closer to mark this Found.',
+
+  access_point_too_far: ACCESS_TOO_FAR_MESSAGE,
+  pending_limit_reached: 'You have too many cases pending. Wait for a review, or withdraw one.',
+  invalid_photo: 'One of the photos can’t be read. Remove it and try another.',
+  photo_too_large: 'One of the photos is too large. Remove it and try another.',
+  photo_unavailable: 'A photo is no longer available. Remove the photos and add them again.',
+  photo_storage_unavailable: 'Photos can’t be stored right now. Try later, or send without them.',
+
+  account_suspended: 'A moderator has suspended your account from posting.',
+  comment_not_found: 'That comment has been deleted.',
+  user_not_found: 'That account has been deleted.',
+  already_decided: 'A moderator has already dealt with this.',
+  case_changed: 'This case was edited while you had it open. Read the new version first.',
+  moderator_not_suspendable: 'A moderator can’t be suspended.',
 } satisfies Partial<Record<ErrorCode, string>>;
 
 function getProblemMessage({ code, retryAfterS }: Problem): string {

@@ -16,11 +16,14 @@ export const commentSchema = nameSchema(
   }),
 );
 
-export const commentPageSchema = z.object({
-  items: z.array(commentSchema),
-  nextCursor: z.string().nullable(),
-  totalCount: z.int().describe('The number of comments that the caller can see, on all pages.'),
-});
+export const commentPageSchema = nameSchema(
+  'CommentPage',
+  z.object({
+    items: z.array(commentSchema),
+    nextCursor: z.string().nullable(),
+    totalCount: z.int().describe('The number of comments that the caller can see, on all pages.'),
+  }),
+);
 
 export const newCommentSchema = nameSchema(
   'NewComment',

@@ -42,12 +42,15 @@ export const caseFormSchema = nameSchema(
 
 export const newSubmissionSchema = z.object({ id: idSchema.optional(), ...caseFormSchema.shape });
 
-export const submissionPageSchema = z.object({
-  items: z.array(caseSchema),
-  nextCursor: z.string().nullable(),
-  pendingCount: z.int(),
-  maxPendingCount: z.int(),
-});
+export const submissionPageSchema = nameSchema(
+  'SubmissionPage',
+  z.object({
+    items: z.array(caseSchema),
+    nextCursor: z.string().nullable(),
+    pendingCount: z.int(),
+    maxPendingCount: z.int(),
+  }),
+);
 
 export const duplicateQuerySchema = z.object({
   title: caseTextSchemas.title,

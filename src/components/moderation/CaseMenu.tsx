@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { ListRowProps } from '@/components/common/ListRow';
+import { MenuButton } from '@/components/common/Menu';
+import { useRequireSignIn } from '@/hooks/account/useSession';
+import { useMarkAccessChecked, useUnpublishCase } from '@/hooks/moderation/useModerationMutations';
+import { useIsModerator } from '@/hooks/moderation/useModerationQueries';
+import type { Case, CaseSummary } from '@/models/case';
+import { getCaseStatus } from '@/utils/case';
+
+/** The More menu of Case Detail: Report for everyone, and a moderator's actions. */
+export function CaseMenu({ caseRecord }: { caseRecord: Case | CaseSummary }): ReactElement | null {
+  const navigation = useNavigation();
+  const requireSignIn = useRequireSignIn();
+  const isModerator = useIsModerator();
+  const params = { caseId: caseRecord.id };
+  const accessCheck = useMarkAccessChecked(caseRecord.id);
+  const unpublish = useUnpublishCase(caseRecord.id);
+  const isApproved = getCaseStatus(caseRecord) === 'approved';
+
+  const candidates: (ListRowProps | false)[] = [
+    isApproved && {
+      icon: 'alert-circle-outline',
+      title: 'Report this case',
+      onPress: () => requireSignIn(() => navigation.navigate('ReportCase', params)),
+    },
+    isModerator && {
+      icon: 'shield-checkmark-outline',
+      title: 'Open in Moderation',
+      onPress: () => navigation.navigate('CaseReview', params),
+    },
+    isModerator && {
+      icon: 'create-outline',
+      title: 'Edit case',
+      onPress: () => navigation.navigate('EditCase', params),
+    },
+    isModerator && {
+      icon: 'checkmark-done',
+      title: 'Mark access as checked',
+      onPress: accessCheck.mutate,
+    },
+    isModerator &&
+      isApproved && {
+        kind: 'destructive',
+        icon: 'eye-off-outline',
+        title: 'Unpublish',
+        onPress: unpublish.mutate,
+      },
+  ];
+  const items = candidates.filter((item) => item !== false);
+
+  return items.length > 0 ? <MenuButton title={caseRecord.title} items={items} /> : null;
+}

@@ -1,0 +1,106 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Controller } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { PostingNotice } from '@/components/comments/PostingNotice';
+import { Button } from '@/components/common/Button';
+import { FormTextField } from '@/components/common/FormTextField';
+import { ScrollBody } from '@/components/common/ScrollBody';
+import { Section } from '@/components/common/Section';
+import { VerificationField } from '@/components/moderation/VerificationField';
+import { PhotoStrip } from '@/components/photos/PhotoStrip';
+import type { CaseForm } from '@/hooks/submissions/useCaseForm';
+
+import { AccessTypeField, CategoryField } from './ChoiceFields';
+import { DuplicateWarning } from './Duplicates';
+import { LocationFields } from './LocationFields';
+
+export interface CaseFormFieldsProps {
+  form: CaseForm;
+  sendLabel: string;
+  /** Adds the verification label. */
+  isModeratorForm?: boolean;
+  /** Shown above the fields. */
+  children?: ReactNode;
+}
+
+/** The fields and Send button that submitting, editing and completing an import all share. */
+export function CaseFormFields({
+  form,
+  sendLabel,
+  isModeratorForm,
+  children,
+}: CaseFormFieldsProps): ReactElement {
+  const { control, isSending, sendForm } = form;
+  return (
+    <ScrollBody
+      footer={
+        <>
+          <PostingNotice offlineMessage="Sending needs a connection. You can keep writing." />
+          <Button label={sendLabel} isLoading={isSending} onPress={sendForm} />
+        </>
+      }
+    >
+      {children}
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="What do locals call it?"
+        autoCapitalize="words"
+        returnKeyType="done"
+      />
+      <CategoryField control={control} />
+      <FormTextField
+        control={control}
+        name="story"
+        label="Story"
+        placeholder="What happened here, and who says so?"
+        hint="Use your own words, and leave out the names of private people."
+        multiline
+        contentStyle={styles.story}
+      />
+      {isModeratorForm && (
+        <Controller
+          control={control}
+          name="verification"
+          render={({ field }) => (
+            <VerificationField value={field.value} onChange={field.onChange} />
+          )}
+        />
+      )}
+
+      <Section title="Location">
+        <LocationFields control={control} />
+        {!isModeratorForm && <DuplicateWarning control={control} />}
+      </Section>
+      <AccessTypeField control={control} />
+      <FormTextField
+        control={control}
+        name="accessNote"
+        label="Access note"
+        placeholder="Where to park, and what can be seen from public ground"
+        multiline
+        contentStyle={styles.note}
+      />
+      <FormTextField
+        control={control}
+        name="safetyNote"
+        label="Safety note (optional)"
+        placeholder="Traffic, steep ground or other hazards"
+        multiline
+        contentStyle={styles.note}
+      />
+
+      <Section title="Photos">
+        <Controller
+          control={control}
+          name="photos"
+          render={({ field }) => <PhotoStrip photos={field.value} onChange={field.onChange} />}
+        />
+      </Section>
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({ story: { minHeight: 148 }, note: { minHeight: 84 } });

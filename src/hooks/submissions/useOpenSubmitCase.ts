@@ -1,0 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useRequireSignIn } from '@/hooks/account/useSession';
+
+export function useOpenSubmitCase(): () => void {
+  const navigation = useNavigation();
+  const requireSignIn = useRequireSignIn();
+  return () => requireSignIn(() => navigation.navigate('SubmitCase'));
+}

@@ -1,0 +1,57 @@
+import { useRef } from 'react';
+
+import { useDebouncedState } from '@/hooks/common/useDebouncedState';
+import { useOrigin } from '@/hooks/location/useOrigin';
+import { usePosition } from '@/hooks/location/usePosition';
+import { CONTIGUOUS_US } from '@/hooks/map/useMapCamera';
+import type { Coordinates } from '@/models/geo';
+import type { MapViewHandle, MapViewport, MapViewProps } from '@/models/map';
+import { roundCoordinates } from '@/utils/coordinates';
+
+const STREET_ZOOM = 15;
+/** Shows the whole access circle on a small phone. */
+export const NEIGHBORHOOD_ZOOM = 12;
+/** Farther out, the crosshair covers several blocks. */
+const MIN_PLACEMENT_ZOOM = 10;
+const VIEWPORT_DEBOUNCE_MS = 80;
+
+interface PickerCamera {
+  mapProps: Pick<MapViewProps, 'ref' | 'initialCamera' | 'onViewportChange' | 'userPosition'>;
+  /** The point under the crosshair once the map rests, or null while it is zoomed out too far. */
+  restingPoint: Coordinates | null;
+  /** The same at this instant, also while the map is moving. */
+  getCurrentPoint: () => Coordinates | null;
+  moveTo: (center: Coordinates, zoom?: number) => void;
+}
+
+function toPlacedPoint(viewport: MapViewport | null): Coordinates | null {
+  return viewport && viewport.zoom >= MIN_PLACEMENT_ZOOM ? roundCoordinates(viewport.center) : null;
+}
+
+/** Starts at `initialPoint`, or else where the user is. */
+export function usePickerCamera(
+  initialPoint: Coordinates | null,
+  initialZoom: number = STREET_ZOOM,
+): PickerCamera {
+  const mapRef = useRef<MapViewHandle>(null);
+  const viewportRef = useRef<MapViewport>(null);
+  const [restingPoint, setRestingPoint] = useDebouncedState(initialPoint, VIEWPORT_DEBOUNCE_MS);
+  const userPosition = usePosition().data;
+  const { origin } = useOrigin();
+  const center = initialPoint ?? (origin.status === 'known' ? origin.coordinates : undefined);
+
+  return {
+    mapProps: {
+      ref: mapRef,
+      initialCamera: center ? { center, zoom: initialZoom } : CONTIGUOUS_US,
+      userPosition,
+      onViewportChange: (viewport) => {
+        viewportRef.current = viewport;
+        setRestingPoint(toPlacedPoint(viewport));
+      },
+    },
+    restingPoint,
+    getCurrentPoint: () => toPlacedPoint(viewportRef.current),
+    moveTo: (target, zoom = STREET_ZOOM) => mapRef.current?.moveCamera({ center: target, zoom }),
+  };
+}

@@ -1,0 +1,63 @@
+import type { StoreApi } from 'zustand';
+
+import type { CaseFormValues } from '@/models/caseForm';
+import type { NewComment } from '@/models/community';
+import type { KeyValueStorage, PhotoFiles } from '@/models/dependencies';
+import { USER_KEY_PREFIX } from '@/services/storage/records';
+
+import { createPersistedStore } from './createPersistedStore';
+
+/** What the user has written and not sent. */
+export interface DraftState {
+  /** By the route of the form's screen. */
+  caseForms: Record<string, CaseFormValues | undefined>;
+  /** By case id. */
+  comments: Record<string, NewComment | undefined>;
+  /** The screen that has the camera or library open. Android can end the app meanwhile. */
+  pickerRoute: { name: string; params?: object } | null;
+}
+
+export function createDraftStore(storage: KeyValueStorage): StoreApi<DraftState> {
+  return createPersistedStore<DraftState>(storage, `${USER_KEY_PREFIX}drafts`, () => ({
+    caseForms: {},
+    comments: {},
+    pickerRoute: null,
+  }));
+}
+
+/** Undefined `values` delete the draft. */
+export function setCaseFormDraft(
+  store: StoreApi<DraftState>,
+  draftKey: string,
+  values: CaseFormValues | undefined,
+): void {
+  store.setState(({ caseForms }) => ({ caseForms: { ...caseForms, [draftKey]: values } }));
+}
+
+/** An undefined `comment` deletes the draft. */
+export function setCommentDraft(
+  store: StoreApi<DraftState>,
+  caseId: string,
+  comment: NewComment | undefined,
+): void {
+  store.setState(({ comments }) => ({ comments: { ...comments, [caseId]: comment } }));
+}
+
+function getPhotoFileNames({ caseForms }: DraftState): string[] {
+  return Object.values(caseForms)
+    .flatMap((values) => values?.photos ?? [])
+    .flatMap((photo) => ('fileName' in photo ? [photo.fileName] : []));
+}
+
+/** Deletes each photo file as soon as no draft refers to it, sign-out included. */
+export function subscribeToPhotoRemovals(
+  store: StoreApi<DraftState>,
+  photoFiles: PhotoFiles,
+): void {
+  store.subscribe((state, previousState) => {
+    const keptFileNames = getPhotoFileNames(state);
+    for (const fileName of getPhotoFileNames(previousState)) {
+      if (!keptFileNames.includes(fileName)) photoFiles.deleteFile(fileName);
+    }
+  });
+}
