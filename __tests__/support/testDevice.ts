@@ -4,6 +4,7 @@ import { createStore } from 'zustand';
 
 import type { LocationProvider, Network, TokenStore } from '@/models/dependencies';
 import type { Position } from '@/models/geo';
+import { documentPhotoFiles } from '@/services/photos/documentPhotoFiles';
 
 import { DEFAULT_CONDITIONS, type DeviceConditions } from '../../dev/simulation/deviceConditions';
 import { createSimulatedLocation } from '../../dev/simulation/simulatedLocation';
@@ -61,6 +62,7 @@ export function createTestDevice(initialConditions: Partial<TestConditions> = {}
       tokenStore: createMemoryTokenStore(),
       location,
       network,
+      photoFiles: documentPhotoFiles,
     },
     /** Every request that the app attempted, as "METHOD /path?query". */
     requests,

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Fade } from '@/components/common/Fade';
 import { Glass } from '@/components/common/Glass';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
