@@ -33,11 +33,12 @@ function createAreaLayers({ colors }: Theme): LayerSpecification[] {
     {
       // The atlases have no streets. The grid shows scale and movement on a close view.
       id: 'grid',
-      type: 'background',
+      type: 'fill',
+      source: 'nation',
       minzoom: 9,
       paint: {
-        'background-pattern': 'grid',
-        'background-opacity': ['interpolate', ['linear'], ['zoom'], 9, 0, 11, 0.16],
+        'fill-pattern': 'grid',
+        'fill-opacity': ['interpolate', ['linear'], ['zoom'], 9, 0, 11, 0.16],
       },
     },
   ];
