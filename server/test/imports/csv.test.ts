@@ -75,7 +75,7 @@ describe('columns', () => {
   });
 
   it('reads a field from no column when its override is empty', async () => {
-    const text = `${HEADER},type\n${RECORD},watermill`;
+    const text = `${HEADER},category\n${RECORD},watermill`;
 
     const result = await parseCsvText(text, { columnOverrides: { category: '' } });
 

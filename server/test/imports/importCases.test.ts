@@ -10,6 +10,7 @@ import {
   selectAllDrafts,
 } from '../support/importFiles.js';
 import { setUpTestServer } from '../support/setUp.js';
+import { findTablesContaining } from '../support/tables.js';
 
 const { api, db } = await setUpTestServer();
 
@@ -64,6 +65,15 @@ describe('shouldPublish', () => {
       { title: 'The Lantern at Mill Creek', locality: 'Henderson, WV', accessLat: 38.845 },
     ]);
     expect(await selectAllDrafts(db)).toEqual([]);
+  });
+
+  it('keeps a row with an unknown category as a draft of the default category', async () => {
+    await importRows(db, [{ ...COMPLETE_ROW, category: 'watermill' }], {
+      ...PUBLISH,
+      defaults: { category: 'odd_history' },
+    });
+
+    expect(await selectAllDrafts(db)).toMatchObject([{ category: 'odd_history' }]);
   });
 
   it.each([
@@ -181,5 +191,22 @@ describe('isDryRun', () => {
       'skipped',
     ]);
     expect(await importRows(db, rows, PUBLISH)).toEqual(dryRunResults);
+  });
+});
+
+describe('an interrupted import', () => {
+  it('leaves no draft, case or record of its rows', async () => {
+    let currentPhase;
+    const progress = {
+      startPhase: (phase) => (currentPhase = phase),
+      advance: () => {
+        if (currentPhase === 'Writing') throw new Error('Interrupted');
+      },
+    };
+    const rows = [COMPLETE_ROW, { ...DRAFT_ROW, title: 'Old Jail' }];
+
+    await expect(importRows(db, rows, { ...PUBLISH, progress })).rejects.toThrow('Interrupted');
+
+    expect(await findTablesContaining(db, '38.8445')).toEqual([]);
   });
 });

@@ -40,6 +40,12 @@ describe('readImportFile', () => {
     await expect(readImportFile(filePath, {})).rejects.toThrow('Cannot read the file (ENOENT');
   });
 
+  it('rejects a file with more rows than a spreadsheet holds', async () => {
+    const text = `title,lat,lng${'\na,1,1'.repeat(1_048_576)}`;
+
+    await expect(parseTestFile('cases.csv', text)).rejects.toThrow('more than 1048576 rows');
+  });
+
   it('rejects a file over 200 MB', async () => {
     const filePath = await writeTestFile('cases.csv', '');
     await truncate(filePath, 200 * 2 ** 20 + 1);

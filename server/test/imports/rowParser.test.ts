@@ -77,6 +77,13 @@ describe('text', () => {
     },
   );
 
+  it.each(['Old\tMill', 'Old \r\nMill', '\x1b[32mOld Mill\x1b[0m'])(
+    'cleans the title %j',
+    (title) => {
+      expect(parseRow({ ...VALUES, title }).fields.title).toBe('Old Mill');
+    },
+  );
+
   it('rejects a title that contains NUL', () => {
     expect(parseRow({ ...VALUES, title: 'Old\0Mill' })).toEqual({
       problems: ['title "Old\\u0000Mill": must not contain NUL or an unpaired surrogate'],

@@ -1,5 +1,6 @@
 import { SingleBar } from 'cli-progress';
 import { Command, InvalidArgumentError } from 'commander';
+import { OperatorError } from '../../common/operatorError.js';
 import { parseDatabaseUrl } from '../../config.js';
 import { runWithDatabase } from '../../db/database.js';
 import { categorySchema, type Category } from '../../modules/cases/cases.schemas.js';
@@ -55,7 +56,9 @@ async function runImport(filePath: string, options: CommandOptions): Promise<voi
 
   console.log(formatReport(report));
   if (options.dryRun) console.log('\nDry run: nothing was written.');
-  if (report.results.every(({ outcome }) => outcome === 'skipped')) process.exitCode = 1;
+  if (report.results.every(({ outcome }) => outcome === 'skipped')) {
+    throw new OperatorError('Every row was skipped');
+  }
 }
 
 function parseCategory(label: string): Category {

@@ -12,17 +12,19 @@ export function findDrafts(
   { q, cursor = 0 }: DraftListQuery,
   limit: number,
 ): Promise<DraftRow[]> {
+  const queue = db.selectFrom('caseDrafts').selectAll().where('queuePosition', '>', cursor);
+  // "+ 0" stops the planner from scanning the whole queue in order to find a rare word.
+  const matches = q
+    ? queue
+        .where(sql<boolean>`search_words @@ get_word_prefix_query(${q})`)
+        .orderBy(sql`queue_position + 0`)
+    : queue.orderBy('queuePosition');
   return db
-    .selectFrom('caseDrafts')
-    .innerJoin('importedRows', 'importedRows.id', 'caseDrafts.id')
-    .selectAll('caseDrafts')
+    .selectFrom(matches.limit(limit).as('drafts'))
+    .innerJoin('importedRows', 'importedRows.id', 'drafts.id')
+    .selectAll('drafts')
     .select(SOURCE_COLUMNS)
-    .where('queuePosition', '>', cursor)
-    .$if(Boolean(q), (query) =>
-      query.where(sql<boolean>`search_words @@ get_word_prefix_query(${q})`),
-    )
     .orderBy('queuePosition')
-    .limit(limit)
     .execute();
 }
 

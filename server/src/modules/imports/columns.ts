@@ -28,11 +28,9 @@ export type Field = keyof typeof SYNONYMS_BY_FIELD;
 /** Vaguer headers, in order of preference, for a field that has none of its synonyms. */
 const FALLBACKS_BY_FIELD: Partial<Record<Field, string[]>> = {
   title: ['place', 'site', 'location'],
-  category: ['type'],
   story: ['details', 'summary', 'text', 'notes', 'comment', 'cmt'],
   lat: ['y'],
   lng: ['x'],
-  credit: ['source'],
 };
 
 export const FIELDS = Object.keys(SYNONYMS_BY_FIELD) as Field[];

@@ -8,7 +8,7 @@ import { parseCsv } from './formats/csv.js';
 import { parseGeoJson } from './formats/geoJson.js';
 import { parseGpx } from './formats/gpx.js';
 import { parseKml } from './formats/kml.js';
-import { runParser, type SourceRow } from './formats/sourceRow.js';
+import { assertWithinRowLimit, runParser, type SourceRow } from './formats/sourceRow.js';
 
 const MAX_FILE_SIZE_MB = 200;
 const BYTES_PER_MB = 1024 * 1024;
@@ -45,6 +45,7 @@ export async function readImportFile(filePath: string, options: ReadOptions): Pr
   assertWithinSizeLimit('The file', size);
   const rows = parseFile(await readFile(filePath).catch(throwReadError), options);
   if (rows.length === 0) throw new OperatorError('The file has no rows or features to import');
+  assertWithinRowLimit(rows.length);
   return rows;
 }
 

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { CaseForm } from '../submissions/submissions.schemas.js';
-import { getFieldValues, type FieldsByHeader, type FieldValues } from './columns.js';
+import { getFieldValues, type FieldsByHeader } from './columns.js';
 import type { SourceRow } from './formats/sourceRow.js';
 import { publishableCaseSchema, type RowFields } from './imports.schemas.js';
 import { describeIssues, type RowResult } from './report.js';
 import { parseRow } from './rowParser.js';
 
 export interface PlanOptions {
-  /** Values for the rows that have none of their own. */
-  defaults?: Pick<FieldValues, 'category' | 'credit'>;
+  /** Values for the rows that have no valid one of their own. */
+  defaults?: Pick<RowFields, 'category' | 'credit'>;
   shouldPublish?: boolean;
 }
 
@@ -33,9 +33,11 @@ export function planRow(
   const { rowNumber, skipReason } = row;
   if (skipReason) return { rowNumber, outcome: 'skipped', reasons: [skipReason] };
 
-  const { fields, problems } = parseRow({ ...defaults, ...getFieldValues(row, fieldsByHeader) });
+  const { fields, problems } = parseRow(getFieldValues(row, fieldsByHeader));
   if (!fields) return { rowNumber, outcome: 'skipped', reasons: problems };
 
+  fields.category ??= defaults?.category;
+  fields.credit ??= defaults?.credit;
   const id = fields.lorepikeId ?? randomUUID();
   const draft: ValidRow = { rowNumber, outcome: 'imported', reasons: problems, id, fields };
   return shouldPublish && problems.length === 0 ? planPublication(draft) : draft;

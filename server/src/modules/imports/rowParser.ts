@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { omit } from 'es-toolkit';
 import type { Coordinates } from '../../common/schemas.js';
 import type { Field, FieldValues } from './columns.js';
@@ -6,7 +7,7 @@ import { convertToPlainText } from './htmlText.js';
 import { optionalFieldsSchema, requiredFieldsSchema, type RowFields } from './imports.schemas.js';
 import { describeIssues } from './report.js';
 
-const MULTILINE_FIELDS = ['story', 'accessNote', 'safetyNote'] as const;
+const TEXT_FIELDS = ['title', 'story', 'accessNote', 'safetyNote'] as const;
 /** The latitudes of the US, which a swapped pair gives as its longitude. */
 const US_LATITUDE_RANGE = { min: 17, max: 72 };
 const ANTARCTIC_LATITUDE = -60;
@@ -32,8 +33,11 @@ export function parseRow(rawValues: FieldValues): ParsedRow {
 }
 
 function cleanTextFields(rawValues: FieldValues): FieldValues {
-  const values = { ...rawValues, title: rawValues.title?.replace(/\s+/g, ' ') };
-  for (const field of MULTILINE_FIELDS) values[field] &&= values[field].replace(/\r\n?/g, '\n');
+  const values = { ...rawValues };
+  for (const field of TEXT_FIELDS) {
+    values[field] &&= stripVTControlCharacters(values[field]).replace(/\r\n?/g, '\n');
+  }
+  values.title &&= values.title.replace(/\s+/g, ' ');
   values.story &&= convertToPlainText(values.story) || undefined;
   return values;
 }

@@ -3,7 +3,12 @@ import Papa from 'papaparse';
 import { OperatorError } from '../../../common/operatorError.js';
 import { unescapeFormula } from '../../exports/formulaEscaping.js';
 import { mapColumns, type ColumnOverrides } from '../columns.js';
-import { createSkippedRow, type SourceRow } from './sourceRow.js';
+import {
+  assertWithinRowLimit,
+  createSkippedRow,
+  MAX_ROW_COUNT,
+  type SourceRow,
+} from './sourceRow.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
@@ -56,7 +61,11 @@ function parseRecords(text: string, { delimiter, newline }: CsvLayout): string[]
   const { data, errors } = Papa.parse<string[]>(trimQuotedCells(text, delimiter), {
     delimiter,
     newline,
+    preview: MAX_ROW_COUNT + 1,
+    // Fast mode splits the whole text before it applies `preview`.
+    fastMode: false,
   });
+  assertWithinRowLimit(data.length);
   const [error] = errors;
   if (!error) return data;
   // After an unbalanced quote, the boundaries of the following rows are unknown.
@@ -72,7 +81,11 @@ function trimQuotedCells(text: string, delimiter: string): string {
     `(?<=^|${boundary}) *("[^"]*(?:""[^"]*)*") *(?=${boundary}|$)`,
     'g',
   );
-  return text.replace(quotedCell, '$1');
+  // Looking first spares most files a second copy of the text in memory.
+  for (const [cell, trimmedCell] of text.matchAll(quotedCell)) {
+    if (cell !== trimmedCell) return text.replace(quotedCell, '$1');
+  }
+  return text;
 }
 
 function toSourceRow(rowNumber: number, headers: string[], values: string[]): SourceRow {
