@@ -2,6 +2,7 @@ import { createMMKV } from 'react-native-mmkv';
 
 import { createMapboxView } from '@/components/mapView/createMapboxView';
 import type { AppDependencies } from '@/models/dependencies';
+import { unavailableBilling } from '@/services/billing/unavailableBilling';
 import { expoLocation } from '@/services/location/expoLocation';
 import { createDeviceNetwork } from '@/services/network/deviceNetwork';
 import { documentPhotoFiles } from '@/services/photos/documentPhotoFiles';
@@ -16,5 +17,6 @@ export function createPhoneDependencies(apiUrl: string): AppDependencies {
     location: expoLocation,
     network: createDeviceNetwork(),
     photoFiles: documentPhotoFiles,
+    billing: unavailableBilling,
   };
 }

@@ -7,6 +7,7 @@ import type { Position } from '@/models/geo';
 import { documentPhotoFiles } from '@/services/photos/documentPhotoFiles';
 
 import { DEFAULT_CONDITIONS, type DeviceConditions } from '../../dev/simulation/deviceConditions';
+import { createFakeBilling } from '../../dev/simulation/fakeBilling';
 import { createSimulatedLocation } from '../../dev/simulation/simulatedLocation';
 import { createSimulatedNetwork } from '../../dev/simulation/simulatedNetwork';
 import { createTestNetwork, formatRequest } from './testNetwork';
@@ -63,6 +64,7 @@ export function createTestDevice(initialConditions: Partial<TestConditions> = {}
       location,
       network,
       photoFiles: documentPhotoFiles,
+      billing: createFakeBilling(conditions),
     },
     /** Every request that the app attempted, as "METHOD /path?query". */
     requests,

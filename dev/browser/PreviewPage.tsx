@@ -3,15 +3,19 @@ import { useStore } from 'zustand';
 
 import type { LocationPermission } from '@/models/geo';
 
-import { NETWORK_MODES } from '../simulation/deviceConditions';
+import { DEFAULT_CONDITIONS, NETWORK_MODES } from '../simulation/deviceConditions';
 import { PositionControl } from './PositionControl';
 import { previewConditions } from './previewConditions';
 import { RadioGroup } from './RadioGroup';
+import { StoreControls } from './StoreControls';
 
 const PERMISSIONS: LocationPermission[] = ['undetermined', 'denied', 'approximate', 'precise'];
 
 function reinstallApp(): void {
+  const { subscriptionExpiresAt } = previewConditions.getState();
   localStorage.clear();
+  // The store account is not on the phone, so its plan outlives the app.
+  previewConditions.setState({ ...DEFAULT_CONDITIONS, subscriptionExpiresAt });
   window.location.assign('/');
 }
 
@@ -38,6 +42,7 @@ export function PreviewPage(): ReactElement {
           value={conditions.network}
           onChange={(network) => previewConditions.setState({ network })}
         />
+        <StoreControls />
         <button onClick={reinstallApp}>Reinstall the app</button>
         <small>Map data: US Census Bureau, Natural Earth, GeoNames (CC BY 4.0)</small>
       </aside>

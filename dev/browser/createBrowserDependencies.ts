@@ -1,6 +1,7 @@
 import type { AppDependencies, Network } from '@/models/dependencies';
 
 import { getDevApiUrl } from '../getDevApiUrl';
+import { createFakeBilling } from '../simulation/fakeBilling';
 import { createSimulatedLocation } from '../simulation/simulatedLocation';
 import { createSimulatedNetwork } from '../simulation/simulatedNetwork';
 import { createBrowserPhotoFiles } from './browserPhotoFiles';
@@ -23,7 +24,11 @@ export function createBrowserDependencies(): AppDependencies {
   // On a phone these change while the user is away in Settings or a maps app. The event makes
   // AppState report the return to the foreground.
   previewConditions.subscribe((current, previous) => {
-    if (current.permission !== previous.permission || current.position !== previous.position) {
+    if (
+      current.permission !== previous.permission ||
+      current.position !== previous.position ||
+      current.subscriptionExpiresAt !== previous.subscriptionExpiresAt
+    ) {
       document.dispatchEvent(new Event('visibilitychange'));
     }
   });
@@ -36,5 +41,6 @@ export function createBrowserDependencies(): AppDependencies {
     location: createSimulatedLocation(previewConditions),
     network: createSimulatedNetwork(previewConditions, browserNetwork),
     photoFiles: createBrowserPhotoFiles(),
+    billing: createFakeBilling(previewConditions),
   };
 }

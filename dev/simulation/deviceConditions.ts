@@ -6,6 +6,8 @@ export const NETWORK_MODES = ['online', 'offline', 'hanging'] as const;
 
 export type NetworkMode = (typeof NETWORK_MODES)[number];
 
+export const PURCHASE_OUTCOMES = ['paid', 'cancelled', 'failed'] as const;
+
 /** What a developer or a test controls about a simulated phone. */
 export interface DeviceConditions {
   position: Coordinates;
@@ -15,6 +17,10 @@ export interface DeviceConditions {
   /** What the user chooses when the app asks while `permission` is undetermined. */
   permissionResponse: LocationPermission;
   network: NetworkMode;
+  /** How the store's payment sheet ends. */
+  purchaseOutcome: (typeof PURCHASE_OUTCOMES)[number];
+  /** The end of the store account's plan, in ISO 8601. Null if it never had one. */
+  subscriptionExpiresAt: string | null;
 }
 
 export type ConditionsStore = StoreApi<DeviceConditions>;
@@ -34,4 +40,6 @@ export const DEFAULT_CONDITIONS: DeviceConditions = {
   permission: 'undetermined',
   permissionResponse: 'precise',
   network: 'online',
+  purchaseOutcome: 'paid',
+  subscriptionExpiresAt: null,
 };

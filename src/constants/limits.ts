@@ -3,6 +3,12 @@
 export const SEARCH_MAX_LENGTH = 100;
 export const NEARBY_RADII_MI = [10, 25, 50, 100] as const;
 export const FOUND_RADIUS_M = 500;
+export const TRIP_NAME_LENGTH = { min: 1, max: 60 } as const;
+export const MAX_TRIP_STOPS = 25;
+export const MAX_FREE_TRIPS = 1;
+export const MAX_FREE_STOPS = 5;
+export const SURPRISE_DISTANCE_MI = { min: 10, max: 300 } as const;
+export const SURPRISE_DURATION_H = { min: 1, max: 10 } as const;
 export const DISPLAY_NAME_LENGTH = { min: 2, max: 30 } as const;
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_RESEND_DELAY_S = 60;

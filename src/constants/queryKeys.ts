@@ -1,6 +1,7 @@
 /** The first element of each query key. Invalidating one refetches every query under it. */
 export const QUERY_KEYS = {
   achievements: 'achievements',
+  billing: 'billing',
   blocks: 'blocks',
   cases: 'cases',
   comments: 'comments',
@@ -10,6 +11,7 @@ export const QUERY_KEYS = {
   moderation: 'moderation',
   photoUploads: 'photo-uploads',
   submissions: 'submissions',
+  trips: 'trips',
 } as const;
 
 /** Every query whose result can change when a case is submitted, edited or moderated. */

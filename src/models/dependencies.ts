@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { LocationPermission, Position } from './geo';
 import type { MapViewProps } from './map';
+import type { Billing } from './premium';
 
 /** The subset of MMKV that the app uses. */
 export interface KeyValueStorage {
@@ -49,4 +50,5 @@ export interface AppDependencies {
   location: LocationProvider;
   network: Network;
   photoFiles: PhotoFiles;
+  billing: Billing;
 }

@@ -3,10 +3,12 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { DocumentId } from './document';
 import type { QueueId } from './moderation';
+import type { PaywallReason } from './premium';
 
 export type TabParamList = {
   Map: undefined;
   Nearby: undefined;
+  Trips: undefined;
   Saved: undefined;
   Profile: undefined;
 };
@@ -27,6 +29,10 @@ export type RootStackParamList = {
   CaseReview: { caseId: string };
   EditCase: { caseId: string };
   CompleteDraft: { draftId: string };
+  TripDetail: { tripId: string };
+  AddStop: { tripId: string };
+  Surprise: undefined;
+  Paywall: { reason?: PaywallReason };
   SignIn: undefined;
   Achievements: undefined;
   Settings: undefined;

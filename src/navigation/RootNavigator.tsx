@@ -17,11 +17,15 @@ import { ModerationScreen } from '@/screens/moderation/ModerationScreen';
 import { ReportCaseScreen } from '@/screens/moderation/ReportCaseScreen';
 import { DisclaimerScreen } from '@/screens/onboarding/DisclaimerScreen';
 import { LocationSetupScreen } from '@/screens/onboarding/LocationSetupScreen';
+import { PaywallScreen } from '@/screens/premium/PaywallScreen';
 import { DocumentScreen } from '@/screens/settings/DocumentScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { EditSubmissionScreen } from '@/screens/submissions/EditSubmissionScreen';
 import { SubmissionsScreen } from '@/screens/submissions/SubmissionsScreen';
 import { SubmitCaseScreen } from '@/screens/submissions/SubmitCaseScreen';
+import { AddStopScreen } from '@/screens/trips/AddStopScreen';
+import { SurpriseScreen } from '@/screens/trips/SurpriseScreen';
+import { TripDetailScreen } from '@/screens/trips/TripDetailScreen';
 
 import { TabNavigator } from './TabNavigator';
 
@@ -51,6 +55,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Moderation" component={ModerationScreen} />
           <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
           <Stack.Screen name="CaseReview" component={CaseReviewScreen} />
+          <Stack.Screen name="TripDetail" component={TripDetailScreen} />
           <Stack.Screen name="Achievements" component={AchievementsScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           {/* Not `presentation: 'modal'`: on iOS that would cover toasts and dialogs. */}
@@ -60,6 +65,9 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="EditCase" component={EditCaseScreen} />
             <Stack.Screen name="CompleteDraft" component={CompleteDraftScreen} />
             <Stack.Screen name="ReportCase" component={ReportCaseScreen} />
+            <Stack.Screen name="AddStop" component={AddStopScreen} />
+            <Stack.Screen name="Surprise" component={SurpriseScreen} />
+            <Stack.Screen name="Paywall" component={PaywallScreen} />
             <Stack.Screen name="SignIn" component={SignInScreen} />
           </Stack.Group>
         </>

@@ -17,6 +17,7 @@ import type { TabParamList } from '@/models/navigation';
 const TAB_ICONS = {
   Map: 'map',
   Nearby: 'compass',
+  Trips: 'car',
   Saved: 'bookmark',
   Profile: 'person-circle',
 } as const satisfies Record<keyof TabParamList, IoniconName>;

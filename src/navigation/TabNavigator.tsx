@@ -7,6 +7,7 @@ import { ProfileScreen } from '@/screens/account/ProfileScreen';
 import { MapScreen } from '@/screens/discover/MapScreen';
 import { NearbyScreen } from '@/screens/discover/NearbyScreen';
 import { SavedScreen } from '@/screens/library/SavedScreen';
+import { TripsScreen } from '@/screens/trips/TripsScreen';
 
 import { TabBar } from './TabBar';
 
@@ -19,6 +20,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Nearby" component={NearbyScreen} />
+      <Tab.Screen name="Trips" component={TripsScreen} />
       <Tab.Screen name="Saved" component={SavedScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>

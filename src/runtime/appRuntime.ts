@@ -12,6 +12,7 @@ import { getActiveUserId } from '@/stores/sessionStore';
 
 import { createQueryClient } from './queryClient';
 import { createSessionManager, type SessionManager } from './sessionManager';
+import { createTripManager, type TripManager } from './tripManager';
 
 /** The stores and services of one running app. No state lives at module scope. */
 export interface AppRuntime extends AppDependencies {
@@ -21,6 +22,7 @@ export interface AppRuntime extends AppDependencies {
   sessionManager: SessionManager;
   stores: AppStores;
   syncEngine: SyncEngine;
+  tripManager: TripManager;
 }
 
 export function createAppRuntime(dependencies: AppDependencies): AppRuntime {
@@ -55,5 +57,14 @@ export function createAppRuntime(dependencies: AppDependencies): AppRuntime {
     },
   });
 
-  return { ...dependencies, api, caseCache, queryClient, sessionManager, stores, syncEngine };
+  return {
+    ...dependencies,
+    api,
+    caseCache,
+    queryClient,
+    sessionManager,
+    stores,
+    syncEngine,
+    tripManager: createTripManager(api, stores),
+  };
 }

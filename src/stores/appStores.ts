@@ -4,6 +4,7 @@ import type { CaseFilter } from '@/models/case';
 import type { KeyValueStorage } from '@/models/dependencies';
 import type { LibraryState } from '@/models/library';
 import type { CaseCache } from '@/services/storage/caseCache';
+import { createTripCache } from '@/services/storage/tripCache';
 
 import { type ConnectivityState, createConnectivityStore } from './connectivityStore';
 import { resetStore } from './createPersistedStore';
@@ -14,8 +15,11 @@ import { createLibraryStore } from './libraryStore';
 import { createPreferencesStore, type PreferencesState } from './preferencesStore';
 import { createSessionStore, type SessionState } from './sessionStore';
 import { createToastStore, type ToastState } from './toastStore';
+import { createTripProgressStore, type TripProgressState } from './tripProgressStore';
+import { createTripStore, type TripState } from './tripStore';
 
 export interface AppStores {
+  afterPurchase: StoreApi<DeferredActionState>;
   afterSignIn: StoreApi<DeferredActionState>;
   connectivity: StoreApi<ConnectivityState>;
   drafts: StoreApi<DraftState>;
@@ -24,10 +28,13 @@ export interface AppStores {
   preferences: StoreApi<PreferencesState>;
   session: StoreApi<SessionState>;
   toast: StoreApi<ToastState>;
+  tripProgress: StoreApi<TripProgressState>;
+  trips: StoreApi<TripState>;
 }
 
 export function createAppStores(storage: KeyValueStorage, caseCache: CaseCache): AppStores {
   return {
+    afterPurchase: createDeferredActionStore(),
     afterSignIn: createDeferredActionStore(),
     connectivity: createConnectivityStore(),
     drafts: createDraftStore(storage),
@@ -36,6 +43,8 @@ export function createAppStores(storage: KeyValueStorage, caseCache: CaseCache):
     preferences: createPreferencesStore(storage),
     session: createSessionStore(storage),
     toast: createToastStore(),
+    tripProgress: createTripProgressStore(storage),
+    trips: createTripStore(createTripCache(storage, caseCache)),
   };
 }
 
@@ -45,4 +54,6 @@ export function resetUserStores(stores: AppStores): void {
   resetStore(stores.library);
   resetStore(stores.session);
   resetStore(stores.toast);
+  resetStore(stores.tripProgress);
+  resetStore(stores.trips);
 }

@@ -16,6 +16,14 @@ export function formatDistance(distanceM: number): string {
   return `${Math.round(distanceMi).toLocaleString('en-US')} mi`;
 }
 
+export function formatDuration(durationS: number): string {
+  const totalMinutes = Math.round(durationS / 60);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return minutes === 0 ? '< 1 min' : `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
 /** `noun` must form its plural with "s". */
 export function formatCount(count: number, noun: string): string {
   return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;

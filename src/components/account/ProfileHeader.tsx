@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { useLibraryCaseIds } from '@/hooks/library/useLibrary';
+import { useTripCount } from '@/hooks/trips/useTrips';
 import type { User } from '@/models/account';
-import { joinDetails } from '@/utils/format';
+import { formatCount, joinDetails } from '@/utils/format';
 
 import { Avatar } from '../common/Avatar';
 import { RoundButton } from '../common/RoundButton';
@@ -15,6 +16,7 @@ export function ProfileHeader({ user }: { user: User | null }): ReactElement {
   const navigation = useNavigation();
   const foundCount = useLibraryCaseIds('found').length;
   const savedCount = useLibraryCaseIds('saved').length;
+  const tripCount = useTripCount();
   const displayName = user?.displayName ?? 'Explorer';
   return (
     <View style={styles.header}>
@@ -24,7 +26,13 @@ export function ProfileHeader({ user }: { user: User | null }): ReactElement {
           {displayName}
         </Text>
         <Text variant="small" color="textSecondary">
-          {user ? joinDetails(`${foundCount} Found`, `${savedCount} saved`) : 'Not signed in'}
+          {user
+            ? joinDetails(
+                `${foundCount} Found`,
+                `${savedCount} saved`,
+                formatCount(tripCount, 'trip'),
+              )
+            : 'Not signed in'}
         </Text>
       </View>
       <RoundButton

@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 import { useAccountSync } from '@/hooks/account/useAccountSync';
 import { useRuntime } from '@/hooks/common/useRuntime';
 import { useLibrarySync } from '@/hooks/library/useLibrary';
+import { useSubscriptionSync } from '@/hooks/premium/useSubscriptionSync';
+import { useTripListSync } from '@/hooks/trips/useTrips';
 import { subscribeToDeviceEvents } from '@/runtime/deviceEvents';
 
 /** Keeps the phone's data current on every screen. It renders nothing. */
@@ -12,5 +14,7 @@ export function BackgroundSync(): null {
   useEffect(() => runtime.syncEngine.startEngine(), [runtime]);
   useAccountSync();
   useLibrarySync();
+  useTripListSync();
+  useSubscriptionSync();
   return null;
 }

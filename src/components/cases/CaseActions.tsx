@@ -9,6 +9,7 @@ import { getAccessPoint } from '@/utils/geo';
 
 import { ActionTile, ActionTileRow } from '../common/ActionTile';
 import { FoundPermissionNotice } from '../library/FoundPermissionNotice';
+import { AddToTripTile } from '../trips/AddToTripTile';
 
 /** The action tiles of an approved case. */
 export function CaseActions({ caseSummary }: { caseSummary: CaseSummary }): ReactElement {
@@ -43,6 +44,7 @@ export function CaseActions({ caseSummary }: { caseSummary: CaseSummary }): Reac
             onPress={markFound}
           />
         )}
+        <AddToTripTile caseSummary={caseSummary} />
       </ActionTileRow>
       {!isFound && <FoundPermissionNotice />}
     </>

@@ -15,12 +15,15 @@ const COVER_HEIGHT_RATIO = 0.34;
 interface CoverScreenProps extends PropsWithChildren<ScreenHeaderProps> {
   /** Fills the top of the screen. The content overlaps its bottom edge by `radii.sheet`. */
   cover: ReactNode;
+  /** The cover's share of the screen height. */
+  coverHeightRatio?: number;
   footer?: ReactNode;
 }
 
 /** A screen that opens with a picture. The header shows `title` once that has scrolled away. */
 export function CoverScreen({
   cover,
+  coverHeightRatio = COVER_HEIGHT_RATIO,
   footer,
   children,
   title,
@@ -29,7 +32,7 @@ export function CoverScreen({
   const styles = useStyles(createStyles);
   const isFocused = useIsFocused();
   const [isCoverVisible, setIsCoverVisible] = useState(true);
-  const coverHeight = Math.round(useSafeAreaFrame().height * COVER_HEIGHT_RATIO);
+  const coverHeight = Math.round(useSafeAreaFrame().height * coverHeightRatio);
   const hiddenCoverOffset = coverHeight - useSafeAreaInsets().top - SCREEN_HEADER_HEIGHT;
 
   return (

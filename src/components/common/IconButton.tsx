@@ -13,6 +13,7 @@ export interface IconButtonProps {
   /** Read by screen readers only. */
   label: string;
   onPress: () => void;
+  iconSize?: number;
   color?: ColorName;
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -22,6 +23,7 @@ export function IconButton({
   icon,
   label,
   onPress,
+  iconSize,
   color = 'textSecondary',
   isLoading,
   isDisabled,
@@ -33,7 +35,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={styles.target}
     >
-      {isLoading ? <Spinner color={color} /> : <Icon name={icon} color={color} />}
+      {isLoading ? <Spinner color={color} /> : <Icon name={icon} size={iconSize} color={color} />}
     </Touchable>
   );
 }

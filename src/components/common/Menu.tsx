@@ -19,9 +19,9 @@ export function MenuSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       <RowGroup>
-        {items.map((item) => (
+        {items.map((item, index) => (
           <ListRow
-            key={item.title}
+            key={index}
             kind="action"
             {...item}
             onPress={() => {

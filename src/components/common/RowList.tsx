@@ -6,7 +6,7 @@ import { spacing } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/common/useBottomInset';
 import { useTheme } from '@/hooks/common/useTheme';
 
-import { RowGroupCell } from './Card';
+import { RowGroup, RowGroupCell } from './Card';
 
 export interface RowListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -20,6 +20,8 @@ export interface RowListProps<Item> extends Pick<
   empty: ReactElement;
   header?: ReactNode;
   footer?: ReactElement | null;
+  /** Draws each row as a card of its own. */
+  hasSeparateRows?: boolean;
   /** Turns on pull to refresh. The spinner shows until the promise settles. */
   onRefresh?: () => Promise<unknown>;
 }
@@ -32,6 +34,7 @@ export function RowList<Item extends { id: string }>({
   empty,
   header,
   footer,
+  hasSeparateRows = false,
   onRefresh,
   ...listProps
 }: RowListProps<Item>): ReactElement {
@@ -49,11 +52,15 @@ export function RowList<Item extends { id: string }>({
       aria-label={label}
       data={items}
       keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => (
-        <RowGroupCell index={index} rowCount={items.length}>
-          {renderRow(item)}
-        </RowGroupCell>
-      )}
+      renderItem={({ item, index }) =>
+        hasSeparateRows ? (
+          <RowGroup style={styles.separateRow}>{renderRow(item)}</RowGroup>
+        ) : (
+          <RowGroupCell index={index} rowCount={items.length}>
+            {renderRow(item)}
+          </RowGroupCell>
+        )
+      }
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
@@ -77,5 +84,6 @@ export function RowList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  separateRow: { marginBottom: spacing.md },
   header: { gap: spacing.md, paddingBottom: spacing.md },
 });

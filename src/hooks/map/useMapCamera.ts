@@ -10,7 +10,7 @@ import { useOrigin } from '../location/useOrigin';
 import { usePosition } from '../location/usePosition';
 
 /** About a day's outing across. */
-const REGION_ZOOM = 7;
+export const REGION_ZOOM = 7;
 export const TOWN_ZOOM = 9.5;
 
 export const CONTIGUOUS_US: CameraTarget = { bbox: [-125, 24.5, -66.9, 49.4] };

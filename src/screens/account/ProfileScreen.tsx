@@ -10,6 +10,7 @@ import { AchievementsSummary } from '@/components/achievements/AchievementsSumma
 import { ScrollBody } from '@/components/common/ScrollBody';
 import { ModerationLink } from '@/components/moderation/ModerationLink';
 import { SubmissionsSummary } from '@/components/submissions/SubmissionsSummary';
+import { PremiumBanner } from '@/components/premium/PremiumBanner';
 import { useCurrentUser, useHasActiveSession } from '@/hooks/account/useSession';
 
 export function ProfileScreen(): ReactElement {
@@ -24,12 +25,16 @@ export function ProfileScreen(): ReactElement {
           <>
             {!hasActiveSession && <SessionExpiredNotice />}
             {user.role === 'moderator' && <ModerationLink />}
+            <PremiumBanner />
             <AchievementsSummary />
             <SubmissionsSummary />
             <AccountSection user={user} />
           </>
         ) : (
-          <SignInCard />
+          <>
+            <SignInCard />
+            <PremiumBanner />
+          </>
         )}
       </ScrollBody>
     </View>

@@ -1,5 +1,6 @@
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
+import { MAX_TRIP_STOPS } from '@/constants/limits';
 import type { ErrorCode, Problem } from '@/models/api';
 import { ACCESS_TOO_FAR_MESSAGE } from '@/models/caseForm';
 
@@ -20,6 +21,13 @@ export const ERROR_MESSAGES = {
   invalid_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
   mail_unavailable: 'We couldn’t send the email. Please try again.',
 
+  stale_version:
+    'This trip was changed on another phone, so your edit wasn’t saved. Here is the latest version.',
+  trip_not_found: 'This trip has been deleted.',
+  duplicate_stop: 'That case is already a stop on this trip.',
+  trip_stop_limit: `A trip holds up to ${MAX_TRIP_STOPS} stops. Remove one, or start another trip.`,
+  not_enough_cases: 'Not enough cases — widen your range.',
+  invalid_receipt: 'Lorepike couldn’t confirm that purchase with the store.',
   case_not_found: 'This case is no longer listed.',
   too_far_from_case: 'Get closer to mark this Found.',
 

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+
+import { NEARBY_RADII_MI } from '@/constants/limits';
+import { useNearbyCases, useSearchResults } from '@/hooks/cases/useCaseQueries';
+import { useLibraryCases } from '@/hooks/library/useLibrary';
+import type { CaseSummary } from '@/models/case';
+import type { Coordinates } from '@/models/geo';
+import { EMPTY_FILTER } from '@/stores/filterStore';
+import { isListedStop } from '@/utils/trip';
+
+import { EmptyState } from '../common/EmptyState';
+import { ErrorState } from '../common/ErrorState';
+import { PagedList } from '../common/PagedList';
+import { RowList } from '../common/RowList';
+import { ListSkeleton } from '../common/Skeleton';
+
+const RADIUS_MI = Math.max(...NEARBY_RADII_MI);
+
+interface CandidateListProps {
+  renderRow: (caseSummary: CaseSummary) => ReactElement;
+}
+
+export function NearbyCandidates({
+  center,
+  renderRow,
+}: CandidateListProps & { center: Coordinates }): ReactElement {
+  const query = useNearbyCases({ origin: center, radiusMi: RADIUS_MI, filter: EMPTY_FILTER });
+  return (
+    <PagedList
+      label="Nearby cases"
+      query={query}
+      renderRow={renderRow}
+      empty={
+        <EmptyState
+          scene="lonely_road"
+          title="All quiet here"
+          message={`No cases within ${RADIUS_MI} miles. Choose another place, or search by name.`}
+        />
+      }
+    />
+  );
+}
+
+export function SavedCandidates({ renderRow }: CandidateListProps): ReactElement {
+  return (
+    <RowList
+      label="Saved cases"
+      items={useLibraryCases('saved').filter(isListedStop)}
+      renderRow={renderRow}
+      empty={
+        <EmptyState
+          scene="curiosity_cabinet"
+          title="Nothing saved yet"
+          message="Cases you save wait here, ready for a trip."
+        />
+      }
+    />
+  );
+}
+
+export function SearchedCandidates({
+  searchText,
+  renderRow,
+}: CandidateListProps & { searchText: string }): ReactElement {
+  const { data, error, refetch } = useSearchResults(searchText);
+
+  function renderPlaceholder(): ReactElement {
+    if (data)
+      return (
+        <EmptyState
+          icon="search"
+          title="No matches"
+          message={`No case is named “${searchText}”. Check the spelling.`}
+        />
+      );
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton rowCount={3} />;
+  }
+
+  return (
+    <RowList
+      label="Matching cases"
+      items={data?.cases ?? []}
+      renderRow={renderRow}
+      empty={renderPlaceholder()}
+    />
+  );
+}

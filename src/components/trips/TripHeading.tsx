@@ -1,0 +1,67 @@
+import { useBottomSheet } from '@gorhom/bottom-sheet';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing, type Theme } from '@/constants/theme';
+import { useStyles } from '@/hooks/common/useTheme';
+import { useIsRouteStale, useTrip } from '@/hooks/trips/useTrips';
+import { joinDetails } from '@/utils/format';
+import { formatStopCount, formatTripTotals } from '@/utils/tripFormat';
+
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+/** The index of the snap point that shows both the map and the stops. */
+export const SPLIT_SNAP_INDEX = 1;
+
+/** The handle of Trip Detail's sheet. A tap resizes the sheet, for users who cannot drag it. */
+export function TripHeading({ tripId }: { tripId: string }): ReactElement | null {
+  const styles = useStyles(createStyles);
+  const { animatedIndex, expand, snapToIndex } = useBottomSheet();
+  const trip = useTrip(tripId);
+  const isRouteStale = useIsRouteStale(tripId);
+  if (!trip) return null;
+
+  function toggleSheet(): void {
+    if (Math.round(animatedIndex.get()) === SPLIT_SNAP_INDEX) expand();
+    else snapToIndex(SPLIT_SNAP_INDEX);
+  }
+
+  return (
+    <Touchable
+      accessibilityHint="Resizes the list of stops"
+      onPress={toggleSheet}
+      style={styles.heading}
+    >
+      <View style={styles.grabber} />
+      <Text
+        role="heading"
+        variant="heading"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+      >
+        {trip.name}
+      </Text>
+      <Text variant="small" color="textSecondary" align="center" maxFontSizeMultiplier={1.3}>
+        {isRouteStale
+          ? joinDetails(formatStopCount(trip), 'updating the route…')
+          : formatTripTotals(trip)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    heading: { gap: 2, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+    grabber: {
+      width: 36,
+      height: 5,
+      alignSelf: 'center',
+      marginVertical: spacing.sm,
+      borderRadius: radii.pill,
+      backgroundColor: colors.textSecondary,
+      opacity: 0.4,
+    },
+  });

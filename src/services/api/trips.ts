@@ -1,0 +1,72 @@
+import type { CaseFilter } from '@/models/case';
+import type { NewTrip, SurpriseRequest, Trip, TripEdit, TripSuggestion } from '@/models/trip';
+import { applyTripEdit } from '@/utils/tripEdits';
+
+import { toFilterParams } from './cases';
+import { getAllPages, type ApiClient } from './client';
+
+// The casts to `Trip` undo openapi-fetch's widening of tuples to arrays.
+
+export interface SuggestionQuery {
+  filter: CaseFilter;
+  maxDetourS: number;
+}
+
+export function listTrips(api: ApiClient): Promise<Trip[]> {
+  return getAllPages((cursor) =>
+    api.send((client) => client.GET('/trips', { params: { query: { cursor } } })),
+  ) as Promise<Trip[]>;
+}
+
+export function getTrip(api: ApiClient, id: string): Promise<Trip> {
+  const params = { path: { id } };
+  return api.send((client) => client.GET('/trips/{id}', { params })) as Promise<Trip>;
+}
+
+export function createTrip(api: ApiClient, body: NewTrip): Promise<Trip> {
+  return api.send((client) => client.POST('/trips', { body })) as Promise<Trip>;
+}
+
+export function createSurpriseTrip(api: ApiClient, body: SurpriseRequest): Promise<Trip> {
+  return api.send((client) => client.POST('/trips/surprise', { body })) as Promise<Trip>;
+}
+
+/** Rejects with `stale_version` unless `trip` is the server's current version. */
+export function sendTripEdit(api: ApiClient, trip: Trip, edit: TripEdit): Promise<Trip> {
+  const params = { path: { id: trip.id } };
+  const { version, name, stopIds, origin, destination } = applyTripEdit(trip, edit);
+  return api.send((client) => {
+    switch (edit.type) {
+      case 'auto_route':
+        return client.POST('/trips/{id}/auto-route', { params, body: { version } });
+      case 'append_stop':
+        return client.POST('/trips/{id}/stops', {
+          params,
+          body: { version, caseId: edit.stop.id },
+        });
+      default:
+        return client.PATCH('/trips/{id}', {
+          params,
+          body: { version, name, stopIds, origin, destination },
+        });
+    }
+  }) as Promise<Trip>;
+}
+
+export function deleteTrip(api: ApiClient, id: string): Promise<void> {
+  return api.send((client) => client.DELETE('/trips/{id}', { params: { path: { id } } }));
+}
+
+export async function listSuggestions(
+  api: ApiClient,
+  id: string,
+  { filter, maxDetourS }: SuggestionQuery,
+  signal: AbortSignal,
+): Promise<TripSuggestion[]> {
+  const { categories, accessType } = toFilterParams(filter);
+  const params = { path: { id }, query: { categories, maxDetourS } };
+  const page = await api.send((client) => client.GET('/trips/{id}/suggestions', { params }), {
+    signal,
+  });
+  return page.items.filter((item) => !accessType || item.case.accessType === accessType);
+}
