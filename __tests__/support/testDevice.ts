@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 import { createMMKV } from 'react-native-mmkv';
 import { createStore } from 'zustand';
 
-import type { LocationProvider, Network, TokenStore } from '@/models/dependencies';
+import type { LocationProvider, Network, SharedFile, TokenStore } from '@/models/dependencies';
 import type { Position } from '@/models/geo';
 import { documentPhotoFiles } from '@/services/photos/documentPhotoFiles';
 
@@ -10,6 +10,7 @@ import { DEFAULT_CONDITIONS, type DeviceConditions } from '../../dev/simulation/
 import { createFakeBilling } from '../../dev/simulation/fakeBilling';
 import { createSimulatedLocation } from '../../dev/simulation/simulatedLocation';
 import { createSimulatedNetwork } from '../../dev/simulation/simulatedNetwork';
+import { createSimulatedTileStore } from '../../dev/simulation/simulatedTileStore';
 import { createTestNetwork, formatRequest } from './testNetwork';
 
 export interface TestConditions extends DeviceConditions {
@@ -60,6 +61,8 @@ export function createTestDevice(initialConditions: Partial<TestConditions> = {}
     // Under Jest, each createMMKV call returns a new in-memory instance.
     dependencies: {
       storage: createMMKV(),
+      tileStore: createSimulatedTileStore(conditions, 0),
+      shareFile: jest.fn<Promise<void>, [SharedFile]>(),
       tokenStore: createMemoryTokenStore(),
       location,
       network,

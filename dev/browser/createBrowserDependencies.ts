@@ -5,9 +5,13 @@ import { createFakeBilling } from '../simulation/fakeBilling';
 import { createSimulatedLocation } from '../simulation/simulatedLocation';
 import { createSimulatedNetwork } from '../simulation/simulatedNetwork';
 import { createBrowserPhotoFiles } from './browserPhotoFiles';
+import { createSimulatedTileStore } from '../simulation/simulatedTileStore';
 import { browserStorage, browserTokenStore } from './browserStorage';
 import { MapLibreView } from './map/MapLibreView';
 import { previewConditions } from './previewConditions';
+import { saveFile } from './saveFile';
+
+const TILE_STEP_DURATION_MS = 300;
 
 const browserNetwork: Network = {
   fetch: (request, init) => fetch(request, init),
@@ -36,6 +40,8 @@ export function createBrowserDependencies(): AppDependencies {
   return {
     apiUrl: getDevApiUrl(window.location.hostname),
     MapView: MapLibreView,
+    tileStore: createSimulatedTileStore(previewConditions, TILE_STEP_DURATION_MS),
+    shareFile: saveFile,
     storage: browserStorage,
     tokenStore: browserTokenStore,
     location: createSimulatedLocation(previewConditions),

@@ -1,3 +1,8 @@
+export const MAP_STYLE_URLS = {
+  light: 'mapbox://styles/mapbox/light-v11',
+  dark: 'mapbox://styles/mapbox/dark-v11',
+};
+
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 18;
 

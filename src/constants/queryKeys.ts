@@ -6,6 +6,7 @@ export const QUERY_KEYS = {
   cases: 'cases',
   comments: 'comments',
   currentUser: 'current-user',
+  downloads: 'downloads',
   library: 'library',
   location: 'location',
   moderation: 'moderation',

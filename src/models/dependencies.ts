@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { TileRegion, TransferOptions } from './download';
 import type { LocationPermission, Position } from './geo';
 import type { MapViewProps } from './map';
 import type { Billing } from './premium';
@@ -41,10 +42,30 @@ export interface PhotoFiles {
   deleteFile: (fileName: string) => void;
 }
 
+/** Map tiles for offline use, grouped by download. */
+export interface TileStore {
+  /** Rejects on failure and on abort, and may then leave tiles for `deleteTiles` to remove. */
+  downloadTiles: (
+    downloadId: string,
+    regions: TileRegion[],
+    options: TransferOptions,
+  ) => Promise<void>;
+  deleteTiles: (downloadId: string) => Promise<void>;
+}
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  content: string;
+}
+
 /** What an entry point hands to `App`: only the parts that have a second implementation. */
 export interface AppDependencies {
   apiUrl: string;
   MapView: ComponentType<MapViewProps>;
+  /** Null in a build without a Mapbox token. */
+  tileStore: TileStore | null;
+  shareFile: (file: SharedFile) => Promise<void>;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
   location: LocationProvider;

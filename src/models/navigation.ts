@@ -36,6 +36,7 @@ export type RootStackParamList = {
   SignIn: undefined;
   Achievements: undefined;
   Settings: undefined;
+  Downloads: undefined;
   Document: { documentId: DocumentId };
 };
 

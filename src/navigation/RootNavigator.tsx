@@ -9,6 +9,7 @@ import { SignInScreen } from '@/screens/account/SignInScreen';
 import { BlockedUsersScreen } from '@/screens/comments/BlockedUsersScreen';
 import { CommentsScreen } from '@/screens/comments/CommentsScreen';
 import { CaseDetailScreen } from '@/screens/discover/CaseDetailScreen';
+import { DownloadsScreen } from '@/screens/downloads/DownloadsScreen';
 import { CaseReviewScreen } from '@/screens/moderation/CaseReviewScreen';
 import { CompleteDraftScreen } from '@/screens/moderation/CompleteDraftScreen';
 import { EditCaseScreen } from '@/screens/moderation/EditCaseScreen';
@@ -58,6 +59,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="TripDetail" component={TripDetailScreen} />
           <Stack.Screen name="Achievements" component={AchievementsScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Downloads" component={DownloadsScreen} />
           {/* Not `presentation: 'modal'`: on iOS that would cover toasts and dialogs. */}
           <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
             <Stack.Screen name="SubmitCase" component={SubmitCaseScreen} />

@@ -4,6 +4,8 @@ import { QUERY_KEYS } from '@/constants/queryKeys';
 import type { AppDependencies } from '@/models/dependencies';
 import { type ApiClient, createApiClient } from '@/services/api/client';
 import { getErrorMessage } from '@/services/api/errorMessages';
+import { createDownloadManager, type DownloadManager } from '@/services/downloads/downloadManager';
+import { createDownloadStorage, type DownloadStorage } from '@/services/downloads/downloadStorage';
 import { type CaseCache, createCaseCache } from '@/services/storage/caseCache';
 import { createSyncEngine, type SyncEngine } from '@/services/sync/syncEngine';
 import { type AppStores, createAppStores } from '@/stores/appStores';
@@ -18,6 +20,8 @@ import { createTripManager, type TripManager } from './tripManager';
 export interface AppRuntime extends AppDependencies {
   api: ApiClient;
   caseCache: CaseCache;
+  downloadStorage: DownloadStorage;
+  downloadManager: DownloadManager;
   queryClient: QueryClient;
   sessionManager: SessionManager;
   stores: AppStores;
@@ -57,10 +61,24 @@ export function createAppRuntime(dependencies: AppDependencies): AppRuntime {
     },
   });
 
+  const downloadStorage = createDownloadStorage(dependencies.storage, caseCache);
+  const downloadManager = createDownloadManager({
+    ...dependencies,
+    api,
+    caseCache,
+    downloadStorage,
+    store: stores.downloads,
+    jobsStore: stores.downloadJobs,
+    // A changed case can be in any list, trip or other download.
+    onRefreshed: () => void queryClient.invalidateQueries({}, { cancelRefetch: false }),
+  });
+
   return {
     ...dependencies,
     api,
     caseCache,
+    downloadStorage,
+    downloadManager,
     queryClient,
     sessionManager,
     stores,

@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand';
 
 import type { CaseFilter } from '@/models/case';
 import type { KeyValueStorage } from '@/models/dependencies';
+import type { DownloadJobsState, DownloadsState } from '@/models/download';
 import type { LibraryState } from '@/models/library';
 import type { CaseCache } from '@/services/storage/caseCache';
 import { createTripCache } from '@/services/storage/tripCache';
@@ -10,6 +11,7 @@ import { type ConnectivityState, createConnectivityStore } from './connectivityS
 import { resetStore } from './createPersistedStore';
 import { createDeferredActionStore, type DeferredActionState } from './deferredActionStore';
 import { createDraftStore, type DraftState } from './draftStore';
+import { createDownloadJobsStore, createDownloadsStore } from './downloadStores';
 import { createFilterStore } from './filterStore';
 import { createLibraryStore } from './libraryStore';
 import { createPreferencesStore, type PreferencesState } from './preferencesStore';
@@ -23,6 +25,8 @@ export interface AppStores {
   afterSignIn: StoreApi<DeferredActionState>;
   connectivity: StoreApi<ConnectivityState>;
   drafts: StoreApi<DraftState>;
+  downloadJobs: StoreApi<DownloadJobsState>;
+  downloads: StoreApi<DownloadsState>;
   filter: StoreApi<CaseFilter>;
   library: StoreApi<LibraryState>;
   preferences: StoreApi<PreferencesState>;
@@ -38,6 +42,8 @@ export function createAppStores(storage: KeyValueStorage, caseCache: CaseCache):
     afterSignIn: createDeferredActionStore(),
     connectivity: createConnectivityStore(),
     drafts: createDraftStore(storage),
+    downloadJobs: createDownloadJobsStore(),
+    downloads: createDownloadsStore(storage),
     filter: createFilterStore(),
     library: createLibraryStore(storage, caseCache),
     preferences: createPreferencesStore(storage),

@@ -33,7 +33,7 @@ export function wrapLng(lng: number): number {
   return Math.abs(lng) <= 180 ? lng : lng - 360 * Math.round(lng / 360);
 }
 
-function projectPoint({ lat, lng }: Coordinates): ProjectedPoint {
+export function projectPoint({ lat, lng }: Coordinates): ProjectedPoint {
   const latRadians = clamp(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT) * RADIANS_PER_DEGREE;
   return { x: lng, y: Math.asinh(Math.tan(latRadians)) / RADIANS_PER_DEGREE };
 }

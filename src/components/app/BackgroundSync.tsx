@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { useAccountSync } from '@/hooks/account/useAccountSync';
 import { useRuntime } from '@/hooks/common/useRuntime';
+import { useDownloadSync } from '@/hooks/downloads/useDownloadSync';
 import { useLibrarySync } from '@/hooks/library/useLibrary';
 import { useSubscriptionSync } from '@/hooks/premium/useSubscriptionSync';
 import { useTripListSync } from '@/hooks/trips/useTrips';
@@ -13,6 +14,7 @@ export function BackgroundSync(): null {
   useEffect(() => subscribeToDeviceEvents(runtime), [runtime]);
   useEffect(() => runtime.syncEngine.startEngine(), [runtime]);
   useAccountSync();
+  useDownloadSync();
   useLibrarySync();
   useTripListSync();
   useSubscriptionSync();

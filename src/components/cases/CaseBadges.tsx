@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { ACCESS_TYPE_DETAILS, VERIFICATION_DETAILS } from '@/constants/caseLabels';
 import type { CaseSummary } from '@/models/case';
@@ -7,13 +7,17 @@ import { Badge } from '../common/Badge';
 import { WrapRow } from '../common/WrapRow';
 import { LibraryBadges } from '../library/LibraryBadges';
 
-export function CaseBadges({ caseSummary }: { caseSummary: CaseSummary }): ReactElement {
+export function CaseBadges({
+  caseSummary,
+  children,
+}: PropsWithChildren<{ caseSummary: CaseSummary }>): ReactElement {
   const { id, verification, accessType } = caseSummary;
   return (
     <WrapRow>
       <Badge {...VERIFICATION_DETAILS[verification]} />
       {accessType && <Badge {...ACCESS_TYPE_DETAILS[accessType]} />}
       <LibraryBadges caseId={id} />
+      {children}
     </WrapRow>
   );
 }

@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
-import type { PagedQuery } from '@/hooks/common/usePagedQuery';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import type { ListQuery } from '@/hooks/common/usePagedQuery';
 
+import { CoverageNotice } from '../downloads/CoverageNotice';
+import { NotDownloadedState } from '../downloads/NotDownloadedState';
 import { Button } from './Button';
 import { ErrorState } from './ErrorState';
 import { RowList, type RowListProps } from './RowList';
@@ -14,22 +17,38 @@ interface PagedListProps<Item> extends Omit<
   RowListProps<Item>,
   'items' | 'footer' | 'onEndReached'
 > {
-  query: PagedQuery<Item>;
+  query: ListQuery<Item>;
 }
 
 /** A `RowList` that shows the loading and error states of `query` and loads its next page. */
 export function PagedList<Item extends { id: string }>({
   query,
   empty,
+  header,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
+  const isOnline = useIsOnline();
+  const coverage = query.offlineCoverage;
+
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   }
 
+  function renderHeader(): ReactNode {
+    if (!coverage || (!query.data && !isOnline)) return header;
+    return (
+      <>
+        {header}
+        <CoverageNotice coverage={coverage} />
+      </>
+    );
+  }
+
   function renderPlaceholder(): ReactElement {
     if (query.data) return empty;
-    if (query.isError) return <ErrorState error={query.error} onRetry={query.refetch} />;
+    if (coverage && !isOnline)
+      return <NotDownloadedState coverage={coverage} onRetry={query.refetch} />;
+    if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
     return <ListSkeleton />;
   }
 
@@ -46,6 +65,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <RowList
       items={query.data ?? []}
+      header={renderHeader()}
       empty={renderPlaceholder()}
       footer={renderFooter()}
       onEndReached={loadNextPage}

@@ -2,6 +2,7 @@ import { BackgroundLayer, FillLayer, Images, LineLayer, MapView } from '@rnmapbo
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MAP_STYLE_URLS } from '@/constants/map';
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/common/useTheme';
 
@@ -12,8 +13,6 @@ import { MAP_IMAGES } from './mapImages';
 import type { MapRendererProps } from './types';
 import { useMapboxEvents } from './useMapboxEvents';
 
-const LIGHT_STYLE_URL = 'mapbox://styles/mapbox/light-v11';
-const DARK_STYLE_URL = 'mapbox://styles/mapbox/dark-v11';
 const LOGO_WIDTH = 88;
 
 export function MapboxRenderer(props: MapRendererProps): ReactElement {
@@ -25,7 +24,7 @@ export function MapboxRenderer(props: MapRendererProps): ReactElement {
   return (
     <MapView
       style={StyleSheet.absoluteFill}
-      styleURL={isDark ? DARK_STYLE_URL : LIGHT_STYLE_URL}
+      styleURL={isDark ? MAP_STYLE_URLS.dark : MAP_STYLE_URLS.light}
       // utils/mapCamera assumes these three.
       projection="mercator"
       rotateEnabled={false}

@@ -7,10 +7,10 @@ import { formatPlace } from '@/utils/format';
 import { CaseRow } from '../cases/CaseRow';
 import { RowGroup } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
-import { ErrorState } from '../common/ErrorState';
 import { ListRow } from '../common/ListRow';
 import { Section } from '../common/Section';
 import { ListSkeleton } from '../common/Skeleton';
+import { NoOfflineMatchesState, OfflineSearchNotice } from '../downloads/OfflineSearchStates';
 
 /** Keeps the first matching case above the keyboard. */
 const PLACE_LIMIT_WITH_CASES = 3;
@@ -26,14 +26,12 @@ export function SearchResultList({
   onSelectPlace,
   onSelectCase,
 }: SearchResultHandlers & { searchText: string }): ReactElement {
-  const { data, error, refetch } = useSearchResults(searchText);
-  if (!data) {
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton rowCount={3} />;
-  }
-
+  const { data, refetch, isOfflineResult, offlineCoverage } = useSearchResults(searchText);
   const cases = onSelectCase ? data.cases : [];
   const places = cases.length > 0 ? data.places.slice(0, PLACE_LIMIT_WITH_CASES) : data.places;
   if (places.length === 0 && cases.length === 0) {
+    if (offlineCoverage) return <NoOfflineMatchesState onRetry={refetch} />;
+    if (isOfflineResult) return <ListSkeleton rowCount={3} />;
     return (
       <EmptyState
         icon="search"
@@ -45,6 +43,7 @@ export function SearchResultList({
 
   return (
     <>
+      {offlineCoverage && <OfflineSearchNotice />}
       {places.length > 0 && (
         <Section title="Places">
           <RowGroup>

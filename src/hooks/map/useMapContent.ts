@@ -1,7 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { CaseSummary, MapMarkers } from '@/models/case';
+import type { Coverage } from '@/models/download';
 import type { MapPin, MapViewport } from '@/models/map';
 
 import { useMapMarkers } from '../cases/useCaseQueries';
@@ -10,7 +11,6 @@ import { useStores } from '../common/useRuntime';
 import { useLibraryCaseIds } from '../library/useLibrary';
 
 const VIEWPORT_DEBOUNCE_MS = 250;
-const NO_MARKERS: MapMarkers = { pins: [], clusters: [] };
 
 interface MapContent {
   viewport: MapViewport | undefined;
@@ -18,6 +18,7 @@ interface MapContent {
   pins: (CaseSummary & MapPin)[];
   clusters: MapMarkers['clusters'];
   selectedPin: MapPin | undefined;
+  offlineCoverage: Coverage | undefined;
 }
 
 function toPin(caseSummary: CaseSummary, foundIds: string[]): CaseSummary & MapPin {
@@ -33,10 +34,7 @@ export function useMapContent(selectedCase: CaseSummary | undefined): MapContent
     VIEWPORT_DEBOUNCE_MS,
   );
 
-  // A failed load leaves the markers of the last successful one on the map.
-  const { data } = useMapMarkers(viewport && { bbox: viewport.bbox, filter });
-  const [markers, setMarkers] = useState(NO_MARKERS);
-  if (data && data !== markers) setMarkers(data);
+  const { markers, offlineCoverage } = useMapMarkers(viewport && { bbox: viewport.bbox, filter });
 
   const pins = useMemo(
     () => markers.pins.map((caseSummary) => toPin(caseSummary, foundIds)),
@@ -47,5 +45,5 @@ export function useMapContent(selectedCase: CaseSummary | undefined): MapContent
     [foundIds, selectedCase],
   );
 
-  return { viewport, setViewport, pins, clusters: markers.clusters, selectedPin };
+  return { viewport, setViewport, pins, clusters: markers.clusters, selectedPin, offlineCoverage };
 }

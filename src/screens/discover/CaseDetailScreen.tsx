@@ -6,6 +6,7 @@ import { CaseBadges } from '@/components/cases/CaseBadges';
 import { CaseHeading } from '@/components/cases/CaseHeading';
 import { CaseLoadState } from '@/components/cases/CaseLoadState';
 import { CaseStory } from '@/components/cases/CaseStory';
+import { ListenButton } from '@/components/cases/ListenButton';
 import { UnlistedCaseNotice } from '@/components/cases/UnlistedCaseNotice';
 import { CommentsLink } from '@/components/comments/CommentsLink';
 import { CoverScreen } from '@/components/common/CoverScreen';
@@ -52,7 +53,9 @@ export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>): ReactEle
       {status === 'approved' && <CaseActions caseSummary={caseRecord} />}
       {status === 'unpublished' && <UnlistedCaseNotice caseSummary={caseRecord} />}
       {isFullCase(caseRecord) && <SubmissionStatus fullCase={caseRecord} />}
-      <CaseBadges caseSummary={caseRecord} />
+      <CaseBadges caseSummary={caseRecord}>
+        {isFullCase(caseRecord) && <ListenButton fullCase={caseRecord} />}
+      </CaseBadges>
       {isFullCase(caseRecord) ? (
         <>
           <CaseStory story={caseRecord.story} />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RoundButton } from '@/components/common/RoundButton';
+import { MapCoverageNotice } from '@/components/downloads/CoverageNotice';
 import { CaseListSheet } from '@/components/map/CaseListSheet';
 import { CasePreviewCard } from '@/components/map/CasePreviewCard';
 import { MapButtons } from '@/components/map/MapButtons';
@@ -34,7 +35,8 @@ export function MapScreen(): ReactElement {
   const { panel, openPanel, closePanel, showCase, showPlace, showCluster } =
     useMapPanel(moveCamera);
   const selectedCase = panel.kind === 'preview' ? panel.caseSummary : undefined;
-  const { viewport, setViewport, pins, clusters, selectedPin } = useMapContent(selectedCase);
+  const { viewport, setViewport, pins, clusters, selectedPin, offlineCoverage } =
+    useMapContent(selectedCase);
 
   function previewCase(caseId: string): void {
     const caseSummary = pins.find((pin) => pin.id === caseId);
@@ -62,14 +64,18 @@ export function MapScreen(): ReactElement {
         onBackgroundPress={closePanel}
         onStatusChange={setStatus}
       />
-      {status !== 'ready' && <MapStatusNotice status={status} onShowList={openList} />}
+      {status !== 'ready' && offlineCoverage !== 'none' ? (
+        <MapStatusNotice status={status} onShowList={openList} />
+      ) : (
+        offlineCoverage && <MapCoverageNotice coverage={offlineCoverage} />
+      )}
       <MapOverlay
         onPanelHeightChange={setPanelHeight}
         buttons={
           selectedCase ? (
             <RoundButton icon="close" label="Close preview" onPress={closePanel} />
           ) : (
-            <MapButtons onListPress={openList} onLocated={moveCamera} />
+            <MapButtons bbox={viewport?.bbox} onListPress={openList} onLocated={moveCamera} />
           )
         }
       >

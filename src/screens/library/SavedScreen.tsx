@@ -8,6 +8,7 @@ import { RowList } from '@/components/common/RowList';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { TabScreen } from '@/components/common/TabScreen';
 import { EmptyLibraryState } from '@/components/library/EmptyLibraryState';
+import { ShareLibraryButton } from '@/components/library/ShareLibraryButton';
 import { spacing } from '@/constants/theme';
 import { useStores } from '@/hooks/common/useRuntime';
 import { useLibraryCases, useRefreshLibrary } from '@/hooks/library/useLibrary';
@@ -28,7 +29,7 @@ export function SavedScreen(): ReactElement {
   const refreshLibrary = useRefreshLibrary();
 
   return (
-    <TabScreen title="Saved">
+    <TabScreen title="Saved" actions={<ShareLibraryButton list={list} cases={cases} />}>
       <View style={styles.tabs}>
         <SegmentedControl label="List" options={LIST_OPTIONS} value={list} onChange={setList} />
       </View>

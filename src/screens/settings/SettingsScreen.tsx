@@ -10,6 +10,7 @@ import { ScrollBody } from '@/components/common/ScrollBody';
 import { Section } from '@/components/common/Section';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Text } from '@/components/common/Text';
+import { DownloadsSection } from '@/components/downloads/DownloadsSection';
 import { DOCUMENTS } from '@/constants/documents';
 import { useOpenUrl } from '@/hooks/common/useOpenUrl';
 import { useStores } from '@/hooks/common/useRuntime';
@@ -45,6 +46,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onChange={(value) => preferences.setState({ appearance: value })}
           />
         </Section>
+        <DownloadsSection />
         <BlockedUsersLink />
         <Section title="About">
           <RowGroup>

@@ -28,6 +28,10 @@ export const ERROR_MESSAGES = {
   trip_stop_limit: `A trip holds up to ${MAX_TRIP_STOPS} stops. Remove one, or start another trip.`,
   not_enough_cases: 'Not enough cases — widen your range.',
   invalid_receipt: 'Lorepike couldn’t confirm that purchase with the store.',
+
+  download_area_limit: 'A download can cover up to 250,000 square miles.',
+  download_case_limit: 'A download can hold up to 2,000 cases.',
+
   case_not_found: 'This case is no longer listed.',
   too_far_from_case: 'Get closer to mark this Found.',
 

@@ -25,6 +25,8 @@ export interface CaseCache {
   getReferences: (owner: string) => string[];
   /** Replaces the references of `owner`, and removes the cases that lose their last one. */
   setReferences: (owner: string, caseIds: string[]) => void;
+  /** The cases referenced by every owner that starts with `USER_KEY_PREFIX`. */
+  getUserCaseIds: () => string[];
   /** Clears the references of every owner that starts with `USER_KEY_PREFIX`. */
   releaseUserReferences: () => void;
 }
@@ -65,10 +67,16 @@ export function createCaseCache(storage: KeyValueStorage): CaseCache {
     setReferences(VIEWED_OWNER, [caseRecord.id, ...otherIds].slice(0, VIEWED_CASE_LIMIT));
   }
 
+  function getUserOwners(): string[] {
+    return references.getIds().filter((owner) => owner.startsWith(USER_KEY_PREFIX));
+  }
+
+  function getUserCaseIds(): string[] {
+    return [...new Set(getUserOwners().flatMap(getReferences))];
+  }
+
   function releaseUserReferences(): void {
-    for (const owner of references.getIds()) {
-      if (owner.startsWith(USER_KEY_PREFIX)) setReferences(owner, []);
-    }
+    for (const owner of getUserOwners()) setReferences(owner, []);
   }
 
   return {
@@ -78,6 +86,7 @@ export function createCaseCache(storage: KeyValueStorage): CaseCache {
     recordView,
     getReferences,
     setReferences,
+    getUserCaseIds,
     releaseUserReferences,
   };
 }

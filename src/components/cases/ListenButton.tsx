@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
+import { useSpeech } from '@/hooks/cases/useSpeech';
+import type { Case } from '@/models/case';
+
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+export function ListenButton({ fullCase }: { fullCase: Case }): ReactElement {
+  const { isSpeaking, speakText, stopSpeaking } = useSpeech();
+  return (
+    <Touchable
+      aria-label={isSpeaking ? 'Stop listening' : 'Listen'}
+      onPress={isSpeaking ? stopSpeaking : () => speakText(`${fullCase.title}.\n${fullCase.story}`)}
+      style={styles.target}
+    >
+      <Icon name={isSpeaking ? 'stop-circle' : 'headset-outline'} size={19} color="link" />
+      <Text variant="label" color="link">
+        {isSpeaking ? 'Stop' : 'Listen'}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    // As wide as "Listen", so that the row does not wrap differently while it reads "Stop".
+    minWidth: 76,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 6,
+    marginLeft: 'auto',
+    marginVertical: -spacing.sm,
+  },
+});
