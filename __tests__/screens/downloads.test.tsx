@@ -2,12 +2,14 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   findMap,
+  offsetNorth,
   openTab,
   pressButton,
   renderApp,
   restartApp,
   server,
   setUpApp,
+  TEST_POINT,
   type TestDevice,
 } from '../support';
 import { downloadMapView, openDownloadSheet } from '../support/downloads';
@@ -100,6 +102,31 @@ describe('Download this area', () => {
     await pressButton('Start download');
 
     expect(await screen.findByText(/downloaded, but the map isn’t/)).toBeOnTheScreen();
+  });
+});
+
+describe('Download on a trip', () => {
+  it('keeps the cases beside the route for offline use', async () => {
+    const user = await server.createUser();
+    const stop = await server.createCase({
+      title: 'TNT Bunkers',
+      ...offsetNorth(TEST_POINT, 9000),
+    });
+    await server
+      .createClient(user)
+      .POST('/trips', { body: { name: 'Monsters', stopIds: [stop.id] } });
+    const device = await renderApp({ user });
+    await openTab('Trips');
+    await pressButton(/^Monsters/);
+    await pressButton('Download');
+
+    await pressButton('Start download');
+
+    await screen.findByRole('button', { name: 'On phone' });
+    device.setConditions({ network: 'offline' });
+    await restartApp(device);
+    await openTab('Nearby');
+    expect(await screen.findByText('Silver Bridge')).toBeOnTheScreen();
   });
 });
 

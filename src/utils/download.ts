@@ -34,3 +34,7 @@ export function formatDownloadSize({ estimate, tilePlan, hasTiles }: Download): 
     ? `about ${formatBytes(estimate.sizeBytes + tilePlan.estimatedBytes)}`
     : formatBytes(estimate.sizeBytes);
 }
+
+export function formatPercent(fraction: number): string {
+  return `${Math.floor(fraction * 100)}%`;
+}

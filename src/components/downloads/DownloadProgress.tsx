@@ -4,6 +4,7 @@ import { ProgressBar } from 'react-native-paper';
 
 import { spacing, type Theme } from '@/constants/theme';
 import { useStyles, useTheme } from '@/hooks/common/useTheme';
+import { formatPercent } from '@/utils/download';
 
 import { Text } from '../common/Text';
 
@@ -21,7 +22,7 @@ export function DownloadProgress({ progress }: { progress: number }): ReactEleme
         />
       </View>
       <Text variant="smallLabel" color="textSecondary" align="right" style={styles.percent}>
-        {Math.floor(progress * 100)}%
+        {formatPercent(progress)}
       </Text>
     </View>
   );

@@ -26,12 +26,21 @@ export function SearchResultList({
   onSelectPlace,
   onSelectCase,
 }: SearchResultHandlers & { searchText: string }): ReactElement {
-  const { data, refetch, isOfflineResult, offlineCoverage } = useSearchResults(searchText);
+  const { data, refetch, offlineCoverage } = useSearchResults(
+    searchText,
+    onSelectCase ? ['places', 'cases'] : ['places'],
+  );
+  if (!data) {
+    return offlineCoverage ? (
+      <NoOfflineMatchesState onRetry={refetch} />
+    ) : (
+      <ListSkeleton rowCount={3} />
+    );
+  }
+
   const cases = onSelectCase ? data.cases : [];
   const places = cases.length > 0 ? data.places.slice(0, PLACE_LIMIT_WITH_CASES) : data.places;
   if (places.length === 0 && cases.length === 0) {
-    if (offlineCoverage) return <NoOfflineMatchesState onRetry={refetch} />;
-    if (isOfflineResult) return <ListSkeleton rowCount={3} />;
     return (
       <EmptyState
         icon="search"

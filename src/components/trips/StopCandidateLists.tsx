@@ -62,7 +62,7 @@ export function SearchedCandidates({
   searchText,
   renderRow,
 }: CandidateListProps & { searchText: string }): ReactElement {
-  const { data, error, refetch } = useSearchResults(searchText);
+  const { data, error, refetch } = useSearchResults(searchText, ['cases']);
 
   function renderPlaceholder(): ReactElement {
     if (data)

@@ -10,6 +10,7 @@ import type { Trip } from '@/models/trip';
 import { playSuccessHaptic } from '@/services/haptics';
 
 import { ActionTile, ActionTileRow } from '../common/ActionTile';
+import { TripDownloadTile } from '../downloads/TripDownloadTile';
 import { TripSummarySheet } from './TripSummarySheet';
 
 /** Start, then Next stop, then Finish. */
@@ -61,6 +62,7 @@ export function TripActions({ trip }: { trip: Trip }): ReactElement {
         isLoading={isRouting}
         onPress={autoRouteTrip}
       />
+      <TripDownloadTile trip={trip} />
     </ActionTileRow>
   );
 }

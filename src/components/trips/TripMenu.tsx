@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { useShareGpx } from '@/hooks/cases/useShareGpx';
 import { useRuntime } from '@/hooks/common/useRuntime';
 import { useTripEditor } from '@/hooks/trips/useTripEditor';
 import { useRequireOnlineSession, useTripMutation } from '@/hooks/trips/useTripMutation';
@@ -44,6 +45,7 @@ export function TripMenu({ trip, renderButton }: TripMenuProps): ReactElement {
   const { editTrip } = useTripEditor(trip);
   const { isStarted, endTrip } = useTripProgress(trip);
   const requireOnlineSession = useRequireOnlineSession();
+  const shareGpx = useShareGpx();
 
   function closePanel(): void {
     setOpenPanel(null);
@@ -61,6 +63,11 @@ export function TripMenu({ trip, renderButton }: TripMenuProps): ReactElement {
   const items: (ListRowProps | false)[] = [
     isStarted && { icon: 'stop-circle-outline', title: 'End trip', onPress: endTrip },
     { icon: 'pencil-outline', title: 'Rename', onPress: () => openDialog('rename') },
+    {
+      icon: 'share-outline',
+      title: 'Share as GPX',
+      onPress: () => shareGpx({ name: trip.name, cases: trip.stops, isRoute: true }),
+    },
     {
       kind: 'destructive',
       icon: 'trash-outline',

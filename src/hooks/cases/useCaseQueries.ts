@@ -29,11 +29,9 @@ interface MapMarkersQuery {
 }
 
 interface SearchQuery {
-  data: SearchResults;
+  data: SearchResults | undefined;
   error: Error | null;
   refetch: () => Promise<unknown>;
-  /** True when `data` comes from the phone, so the server may have more matches. */
-  isOfflineResult: boolean;
   offlineCoverage: Coverage | undefined;
 }
 
@@ -118,7 +116,11 @@ export function useNearbyCases(query: NearbyQuery): ListQuery<NearbyCase> {
   );
 }
 
-export function useSearchResults(searchText: string): SearchQuery {
+/** `resultKinds` names the lists that the caller shows. */
+export function useSearchResults(
+  searchText: string,
+  resultKinds: (keyof SearchResults)[],
+): SearchQuery {
   const { api } = useRuntime();
   const catalog = useOfflineCatalog();
   const coverage = useDownloads().length > 0 ? 'partial' : 'none';
@@ -134,13 +136,11 @@ export function useSearchResults(searchText: string): SearchQuery {
     useCallback(() => catalog.searchPlaces(searchText), [catalog, searchText]),
   );
 
+  // The phone holds only part of the catalog, so it cannot show that nothing matches.
+  const offlineMatches = resultKinds.some((kind) => offlineData?.[kind].length)
+    ? offlineData
+    : undefined;
   // While the server keeps up with typing, its previous results stay, so the list does not flicker.
-  const data = offlineCoverage ? offlineData : (query.data ?? offlineData);
-  return {
-    data: data ?? { places: [], cases: [] },
-    error: query.error,
-    refetch: query.refetch,
-    isOfflineResult: data === offlineData,
-    offlineCoverage,
-  };
+  const data = offlineCoverage ? offlineMatches : (query.data ?? offlineMatches);
+  return { data, error: query.error, refetch: query.refetch, offlineCoverage };
 }

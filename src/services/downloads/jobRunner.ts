@@ -1,7 +1,7 @@
-import { noop } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand';
 
 import type { DownloadJobsState, DownloadPlan, TransferOptions } from '@/models/download';
+import { createTaskQueue } from '@/utils/taskQueue';
 
 /** Runs at most one job at a time for each download. */
 export interface JobRunner {
@@ -17,7 +17,7 @@ export interface JobRunner {
 
 export function createJobRunner(store: StoreApi<DownloadJobsState>): JobRunner {
   const controllers = new Map<string, AbortController>();
-  const lastTasks = new Map<string, Promise<unknown>>();
+  const taskQueues = new Map<string, ReturnType<typeof createTaskQueue>>();
 
   function setProgress(downloadId: string, progress: number): void {
     store.setState(({ jobs }) => ({
@@ -49,12 +49,12 @@ export function createJobRunner(store: StoreApi<DownloadJobsState>): JobRunner {
     }
 
     // A canceled task finishes its cleanup before the next one starts.
-    const result = Promise.resolve(lastTasks.get(plan.id)).then(() =>
-      task({ signal, onProgress: (progress) => setProgress(plan.id, progress) }),
-    );
-    lastTasks.set(plan.id, result.catch(noop));
+    const enqueueTask = taskQueues.get(plan.id) ?? createTaskQueue();
+    taskQueues.set(plan.id, enqueueTask);
     try {
-      return await result;
+      return await enqueueTask(() =>
+        task({ signal, onProgress: (progress) => setProgress(plan.id, progress) }),
+      );
     } catch (error) {
       if (signal.aborted) return undefined;
       throw error;
