@@ -3,9 +3,12 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { SignInResult, User } from '@/models/account';
 import type { KeyValueStorage, TokenStore } from '@/models/dependencies';
 import type { CaseCache } from '@/services/storage/caseCache';
-import { removeUserRecords } from '@/services/storage/records';
+import { removeUserRecords, USER_KEY_PREFIX } from '@/services/storage/records';
 import { resetUserStores, type AppStores } from '@/stores/appStores';
 import { hasActiveSession } from '@/stores/sessionStore';
+
+/** The id of the user who owns the stored records. It outlives a damaged session record. */
+const OWNER_ID_KEY = `${USER_KEY_PREFIX}owner-id`;
 
 export interface SessionManager {
   getToken: () => string | null;
@@ -49,7 +52,9 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
   return {
     getToken: () => currentToken,
     startSession: ({ token, user }) => {
-      if (session.getState().user && !isCurrentUser(user)) clearUserData();
+      const ownerId = storage.getString(OWNER_ID_KEY);
+      if (ownerId !== undefined && ownerId !== user.id) clearUserData();
+      storage.set(OWNER_ID_KEY, user.id);
       const signedInAtMs = isCurrentUser(user) ? session.getState().signedInAtMs : Date.now();
       tokenStore.setToken(token);
       currentToken = token;

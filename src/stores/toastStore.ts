@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Action } from '@/models/action';
 import { getErrorMessage } from '@/services/api/errorMessages';
-import { isTransientError } from '@/services/api/errors';
+import { hasStatus, isTransientError } from '@/services/api/errors';
 
 export interface Toast {
   message: string;
@@ -13,7 +13,7 @@ export interface ToastState {
   toast: Toast | null;
   /** Replaces the current toast. */
   showToast: (toast: Toast) => void;
-  /** Offers `onRetry` when the error is one that a retry can fix. */
+  /** Offers `onRetry` when the error is one that an immediate retry can fix. */
   showError: (error: unknown, onRetry?: () => void) => void;
   hideToast: () => void;
 }
@@ -23,7 +23,7 @@ export function createToastStore(): StoreApi<ToastState> {
     toast: null,
     showToast: (toast) => set({ toast }),
     showError: (error, onRetry) => {
-      const canRetry = onRetry !== undefined && isTransientError(error);
+      const canRetry = onRetry !== undefined && isTransientError(error) && !hasStatus(error, 429);
       const action = canRetry ? { label: 'Retry', onPress: onRetry } : undefined;
       set({ toast: { message: getErrorMessage(error), action } });
     },

@@ -7,10 +7,19 @@ import type { Action } from '@/models/action';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+interface LinkButtonProps extends Action {
+  /** Follows `label` for screen readers, where several links share one label. */
+  subject?: string;
+}
+
 /** A line of link text. Its touch target extends past the line without taking layout space. */
-export function LinkButton({ label, onPress }: Action): ReactElement {
+export function LinkButton({ label, onPress, subject }: LinkButtonProps): ReactElement {
   return (
-    <Touchable onPress={() => onPress()} style={styles.target}>
+    <Touchable
+      aria-label={subject && `${label} ${subject}`}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
       <Text variant="smallLabel" color="link">
         {label}
       </Text>

@@ -19,7 +19,7 @@ export function Section({ title, action, children }: SectionProps): ReactElement
         <Text role="heading" variant="section" style={styles.title}>
           {title}
         </Text>
-        {action && <LinkButton {...action} />}
+        {action && <LinkButton {...action} subject={title} />}
       </View>
       {children}
     </View>

@@ -8,6 +8,7 @@ import { useRequestSignInCode } from '@/hooks/account/useAccountMutations';
 import { useCurrentUser } from '@/hooks/account/useSession';
 import { useCompleteGate } from '@/hooks/common/useCompleteGate';
 import { useStores } from '@/hooks/common/useRuntime';
+import { hasStatus } from '@/services/api/errors';
 
 type SignInState =
   | { step: 'email'; email: string }
@@ -24,8 +25,11 @@ export function SignInScreen(): ReactElement {
   const completeSignIn = useCompleteGate(useStores().afterSignIn);
 
   function sendCode(email: string): void {
+    const showCodeStep = (): void => setState({ step: 'code', email, sentAtMs: Date.now() });
     requestCode.mutate(email, {
-      onSuccess: () => setState({ step: 'code', email, sentAtMs: Date.now() }),
+      onSuccess: showCodeStep,
+      // 429 follows an earlier request, whose code the user may still have.
+      onError: (error) => hasStatus(error, 429) && showCodeStep(),
     });
   }
 

@@ -16,7 +16,7 @@ const VIEWED_OWNER = `${USER_KEY_PREFIX}viewed`;
 export interface CaseCache {
   /** Returns a summary when the full case has never loaded. */
   getCase: (caseId: string) => Case | CaseSummary | undefined;
-  /** A summary never replaces a full case. */
+  /** A summary updates a full case and keeps its other fields. */
   putCase: (caseRecord: Case | CaseSummary) => void;
   /** Marks a cached case as one that the server no longer lists. */
   markUnlisted: (caseId: string) => void;
@@ -36,9 +36,10 @@ export function createCaseCache(storage: KeyValueStorage): CaseCache {
   const references = createRecordTable<string[]>(storage, 'case-references');
 
   function putCase(caseRecord: Case | CaseSummary): void {
-    if (isFullCase(caseRecord) || !isFullCase(cases.get(caseRecord.id))) {
-      cases.set(caseRecord.id, caseRecord);
-    }
+    cases.set(
+      caseRecord.id,
+      isFullCase(caseRecord) ? caseRecord : { ...cases.get(caseRecord.id), ...caseRecord },
+    );
   }
 
   function markUnlisted(caseId: string): void {
