@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { server } from './testServer';
 
@@ -36,4 +36,9 @@ export async function requestCode(email: string) {
 
 export async function signIn(email: string) {
   await enterText('Code', await requestCode(email));
+}
+
+export function pullToRefresh(listLabel: string) {
+  const list = screen.getAllByLabelText(listLabel).find(({ props }) => props.refreshControl);
+  act(() => list?.props.refreshControl.props.onRefresh());
 }
