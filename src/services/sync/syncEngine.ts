@@ -2,6 +2,7 @@ import type { StoreApi } from 'zustand';
 
 import type { LibraryState, SyncAction } from '@/models/library';
 import { applySyncAction } from '@/utils/library';
+import { createTaskQueue } from '@/utils/taskQueue';
 
 import type { ApiClient } from '../api/client';
 import { hasStatus, isTransientError } from '../api/errors';
@@ -36,16 +37,11 @@ export function getRetryDelayMs(failureCount: number): number {
 
 export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   const { api, store, caseCache, getActiveUserId, onActionConfirmed, onActionRejected } = options;
-  let lastTask = Promise.resolve();
+  // Tasks run one at a time, so that an older download never overwrites a confirmed action.
+  const runExclusively = createTaskQueue();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isRunning = false;
-
-  /** Tasks run one at a time, so that an older download never overwrites a confirmed action. */
-  function runExclusively(task: () => Promise<void>): Promise<void> {
-    lastTask = lastTask.then(task, task);
-    return lastTask;
-  }
 
   function scheduleRetry(): void {
     if (!getNextAction()) return;
