@@ -1,12 +1,14 @@
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
+import { useStore } from 'zustand';
 
 import { AchievementCelebration } from '@/components/achievements/AchievementCelebration';
 import { BackgroundSync } from '@/components/app/BackgroundSync';
 import { OfflineFrame } from '@/components/app/OfflineFrame';
 import { ToastHost } from '@/components/app/ToastHost';
 import { createNavigationTheme } from '@/constants/libraryThemes';
+import { useStores } from '@/hooks/common/useRuntime';
 import { useTheme } from '@/hooks/common/useTheme';
 import type { RootStackParamList } from '@/models/navigation';
 import { APP_LINK_PREFIX } from '@/utils/links';
@@ -22,8 +24,9 @@ const LINKING: LinkingOptions<RootStackParamList> = {
 export function AppShell(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const isOnboarded = useStore(useStores().preferences, (state) => state.onboardingStep === 'done');
   return (
-    <NavigationContainer theme={navigationTheme} linking={LINKING}>
+    <NavigationContainer theme={navigationTheme} linking={{ ...LINKING, enabled: isOnboarded }}>
       <OfflineFrame>
         <Portal.Host>
           <RootNavigator />

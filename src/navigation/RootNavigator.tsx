@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { useDeferredCaseLink } from '@/hooks/cases/useDeferredCaseLink';
 import { useStores } from '@/hooks/common/useRuntime';
 import type { RootStackParamList } from '@/models/navigation';
 import { AchievementsScreen } from '@/screens/account/AchievementsScreen';
@@ -34,12 +35,9 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
   const onboardingStep = useStore(useStores().preferences, (state) => state.onboardingStep);
+  useDeferredCaseLink(onboardingStep === 'done');
   return (
-    // "lastUnhandled" holds a deep link until onboarding is done and its screen exists.
-    <Stack.Navigator
-      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-      screenOptions={{ headerShown: false }}
-    >
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
       {onboardingStep === 'disclaimer' && (
         <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
       )}

@@ -3,9 +3,16 @@ import type { PlatformOSType } from 'react-native';
 import type { Coordinates } from '@/models/geo';
 
 export const APP_LINK_PREFIX = 'lorepike://';
+const CASE_LINK_PREFIX = `${APP_LINK_PREFIX}cases/`;
 
 export function getCaseLink(caseId: string): string {
-  return `${APP_LINK_PREFIX}cases/${caseId}`;
+  return CASE_LINK_PREFIX + caseId;
+}
+
+/** Returns the case id, or undefined for any other URL. */
+export function parseCaseLink(url: string): string | undefined {
+  if (!url.startsWith(CASE_LINK_PREFIX)) return undefined;
+  return url.slice(CASE_LINK_PREFIX.length).split(/[/?#]/)[0];
 }
 
 /** Also escapes parentheses, which delimit the label in a `geo:` URI. */
