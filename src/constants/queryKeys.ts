@@ -22,4 +22,5 @@ export const CASE_CONTENT_KEYS = [
   QUERY_KEYS.library,
   QUERY_KEYS.moderation,
   QUERY_KEYS.submissions,
+  QUERY_KEYS.trips,
 ];

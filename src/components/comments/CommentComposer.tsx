@@ -9,13 +9,10 @@ import { fonts, MIN_TOUCH_SIZE, radii, spacing, type Theme, typography } from '@
 import { useCommentDraft } from '@/hooks/comments/useCommentDraft';
 import { useBottomInset } from '@/hooks/common/useBottomInset';
 import { useStyles, useTheme } from '@/hooks/common/useTheme';
-import { formatCount } from '@/utils/format';
+import { formatRemainingCharacters } from '@/utils/characterCounter';
 import { countCharacters } from '@/utils/text';
 
 import { PostingNotice } from './PostingNotice';
-
-/** The counter appears when this few characters remain. */
-const COUNTER_THRESHOLD = 100;
 
 interface CommentComposerProps {
   caseId: string;
@@ -28,8 +25,9 @@ export function CommentComposer({ caseId, onSent }: CommentComposerProps): React
   const bottomInset = useBottomInset();
   const { text, setText, isSending, sendComment } = useCommentDraft(caseId, onSent);
   const characterCount = countCharacters(text.trim());
-  const remainingCount = COMMENT_LENGTH.max - characterCount;
-  const isLengthValid = characterCount >= COMMENT_LENGTH.min && remainingCount >= 0;
+  const isLengthValid =
+    characterCount >= COMMENT_LENGTH.min && characterCount <= COMMENT_LENGTH.max;
+  const counterText = formatRemainingCharacters(text, COMMENT_LENGTH.max);
 
   return (
     <KeyboardStickyView
@@ -37,14 +35,13 @@ export function CommentComposer({ caseId, onSent }: CommentComposerProps): React
       style={[styles.composer, { paddingBottom: bottomInset + spacing.sm }]}
     >
       <PostingNotice offlineMessage="Comments need a connection. Your text is kept." />
-      {remainingCount <= COUNTER_THRESHOLD && (
+      {counterText !== undefined && (
         <Text
           aria-live="polite"
           variant="caption"
-          color={remainingCount < 0 ? 'error' : 'textSecondary'}
+          color={isLengthValid ? 'textSecondary' : 'error'}
         >
-          {formatCount(Math.abs(remainingCount), 'character')}{' '}
-          {remainingCount < 0 ? 'too many' : 'left'}
+          {counterText}
         </Text>
       )}
       <View style={styles.inputRow}>

@@ -4,10 +4,11 @@ import { StyleSheet } from 'react-native';
 import { RowGroup } from '@/components/common/Card';
 import { InfoRow } from '@/components/common/InfoRow';
 import { Section } from '@/components/common/Section';
+import { Text } from '@/components/common/Text';
 import { REPORT_REASON_DETAILS } from '@/constants/communityLabels';
 import { spacing } from '@/constants/theme';
 import type { CaseReport } from '@/models/community';
-import { formatCount, formatTimeAgo, joinDetails } from '@/utils/format';
+import { formatCount, formatTimeAgo } from '@/utils/format';
 
 export function CaseReportList({ reports }: { reports: CaseReport[] }): ReactElement | null {
   if (reports.length === 0) return null;
@@ -20,9 +21,13 @@ export function CaseReportList({ reports }: { reports: CaseReport[] }): ReactEle
             icon={REPORT_REASON_DETAILS[reason].icon}
             iconColor="error"
             title={REPORT_REASON_DETAILS[reason].label}
-            description={joinDetails(note, formatTimeAgo(createdAt))}
+            description={note}
             style={styles.row}
-          />
+          >
+            <Text variant="caption" color="textSecondary">
+              {formatTimeAgo(createdAt)}
+            </Text>
+          </InfoRow>
         ))}
       </RowGroup>
     </Section>

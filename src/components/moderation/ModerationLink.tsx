@@ -10,7 +10,7 @@ import { useQueueCounts } from '@/hooks/moderation/useModerationQueries';
 export function ModerationLink(): ReactElement {
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
-  const counts = useQueueCounts();
+  const counts = useQueueCounts().data;
   const waitingCount =
     counts && counts.submissionCount + counts.reportedCaseCount + counts.reportedCommentCount;
 

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { PostingNotice } from '@/components/comments/PostingNotice';
 import { Button } from '@/components/common/Button';
-import { FormTextField } from '@/components/common/FormTextField';
 import { ScrollBody } from '@/components/common/ScrollBody';
 import { Section } from '@/components/common/Section';
 import { VerificationField } from '@/components/moderation/VerificationField';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import type { CaseForm } from '@/hooks/submissions/useCaseForm';
 
+import { CaseTextField } from './CaseTextField';
 import { AccessTypeField, CategoryField } from './ChoiceFields';
 import { DuplicateWarning } from './Duplicates';
 import { LocationFields } from './LocationFields';
@@ -34,6 +34,8 @@ export function CaseFormFields({
   const { control, isSending, sendForm } = form;
   return (
     <ScrollBody
+      // A change made during a slow upload would not be sent.
+      contentContainerStyle={isSending && styles.locked}
       footer={
         <>
           <PostingNotice offlineMessage="Sending needs a connection. You can keep writing." />
@@ -42,16 +44,20 @@ export function CaseFormFields({
       }
     >
       {children}
-      <FormTextField
+      <CaseTextField
         control={control}
         name="title"
         label="Title"
         placeholder="What do locals call it?"
         autoCapitalize="words"
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        // An imported title can run to several lines.
+        multiline={isModeratorForm}
+        contentStyle={styles.title}
       />
       <CategoryField control={control} />
-      <FormTextField
+      <CaseTextField
         control={control}
         name="story"
         label="Story"
@@ -75,7 +81,7 @@ export function CaseFormFields({
         {!isModeratorForm && <DuplicateWarning control={control} />}
       </Section>
       <AccessTypeField control={control} />
-      <FormTextField
+      <CaseTextField
         control={control}
         name="accessNote"
         label="Access note"
@@ -83,7 +89,7 @@ export function CaseFormFields({
         multiline
         contentStyle={styles.note}
       />
-      <FormTextField
+      <CaseTextField
         control={control}
         name="safetyNote"
         label="Safety note (optional)"
@@ -103,4 +109,9 @@ export function CaseFormFields({
   );
 }
 
-const styles = StyleSheet.create({ story: { minHeight: 148 }, note: { minHeight: 84 } });
+const styles = StyleSheet.create({
+  locked: { pointerEvents: 'none' },
+  title: { minHeight: 56 },
+  story: { minHeight: 148 },
+  note: { minHeight: 84 },
+});

@@ -44,7 +44,7 @@ export function PointPickerPanel({
 }: PointPickerPanelProps): ReactElement {
   const { title, hint, confirmLabel } = casePoint ? ACCESS_TEXT : PIN_TEXT;
   return (
-    <Glass onLayout={onLayout} style={styles.panel}>
+    <Glass testID="point-picker-panel" onLayout={onLayout} style={styles.panel}>
       <View>
         <Text role="heading" variant="heading" maxFontSizeMultiplier={1.2}>
           {title}

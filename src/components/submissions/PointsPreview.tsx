@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { radii, spacing } from '@/constants/theme';
 import { useRuntime } from '@/hooks/common/useRuntime';
 import { useAccessOverlays } from '@/hooks/submissions/useAccessOverlays';
 import type { Category } from '@/models/case';
@@ -34,4 +35,6 @@ export function PointsPreview({ category, point, accessPoint }: PointsPreviewPro
   );
 }
 
-const styles = StyleSheet.create({ frame: { height: 220 } });
+const styles = StyleSheet.create({
+  frame: { height: 220, margin: spacing.xs, borderRadius: radii.thumbnail, overflow: 'hidden' },
+});

@@ -20,7 +20,7 @@ export function SubmitCaseIntro(): ReactElement {
           Know a strange place?
         </Text>
         <Text variant="small" color="onFill" style={styles.message}>
-          Add one that people can visit legally. Your draft is saved as you go.
+          Share one that people may visit. Drafts save as you go.
         </Text>
       </View>
     </View>

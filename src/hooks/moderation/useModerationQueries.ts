@@ -17,7 +17,7 @@ export function useIsModerator(): boolean {
 }
 
 /** Reloads each time that the calling screen comes into view. */
-export function useQueueCounts(): QueueCounts | undefined {
+export function useQueueCounts(): UseQueryResult<QueueCounts> {
   const { api } = useRuntime();
   return useQuery({
     queryKey: [QUERY_KEYS.moderation, 'counts'],
@@ -25,7 +25,7 @@ export function useQueueCounts(): QueueCounts | undefined {
     subscribed: useIsFocused(),
     staleTime: 0,
     meta: { errorToast: 'none' },
-  }).data;
+  });
 }
 
 export function useQueue<Item>(

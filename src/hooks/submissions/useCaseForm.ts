@@ -3,6 +3,7 @@ import { useRoute } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { type FieldErrors, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { CASE_CONTENT_KEYS } from '@/constants/queryKeys';
@@ -84,6 +85,7 @@ export function useCaseForm({
   const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: async (form: ValidCaseForm) =>
       saveCase(runtime.api, toFormBody(form, await uploadFormPhotos(runtime, form.photos))),
+    onMutate: () => Keyboard.dismiss(),
     onSuccess: () => {
       discardDraft();
       invalidateKeys(runtime.queryClient, CASE_CONTENT_KEYS);

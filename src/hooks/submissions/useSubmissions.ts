@@ -40,6 +40,7 @@ export function useSubmissions(): PagedQuery<Case> {
   return usePagedQuery({
     queryKey: [QUERY_KEYS.submissions, 'all', useCurrentUserId()],
     getPage: (request) => listSubmissions(api, request),
+    staleTime: 0,
   });
 }
 

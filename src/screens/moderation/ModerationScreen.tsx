@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RowGroup } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
+import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { ScrollBody } from '@/components/common/ScrollBody';
 import { Section } from '@/components/common/Section';
@@ -12,9 +13,10 @@ import { spacing } from '@/constants/theme';
 import { useQueueCounts } from '@/hooks/moderation/useModerationQueries';
 import type { QueueId } from '@/models/moderation';
 import type { ScreenProps } from '@/models/navigation';
+import { getErrorMessage } from '@/services/api/errorMessages';
 
 export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): ReactElement {
-  const counts = useQueueCounts();
+  const { data: counts, error, refetch } = useQueueCounts();
 
   function openQueue(queueId: QueueId): void {
     navigation.navigate('ModerationQueue', { queueId });
@@ -23,6 +25,14 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): Rea
   return (
     <Screen title="Moderation">
       <ScrollBody>
+        {error && (
+          <Notice
+            tone="warning"
+            icon="alert-circle"
+            message={getErrorMessage(error)}
+            action={{ label: 'Retry', onPress: refetch }}
+          />
+        )}
         <View style={styles.grid}>
           <QueueTile
             queueId="submissions"

@@ -59,12 +59,15 @@ export async function pickPhotos(
   maxCount: number,
 ): Promise<string[]> {
   const assets = (await pickAssets(source, maxCount)) ?? [];
-  const fileNames = [];
+  const jpegUris = [];
   // Older Android pickers ignore selectionLimit. One decoded photo at a time bounds the memory.
-  for (const asset of assets.slice(0, maxCount)) {
-    const fileName = `${randomUUID()}.jpg`;
-    await photoFiles.saveFile(fileName, await convertToJpeg(asset));
-    fileNames.push(fileName);
-  }
-  return fileNames;
+  for (const asset of assets.slice(0, maxCount)) jpegUris.push(await convertToJpeg(asset));
+
+  return Promise.all(
+    jpegUris.map(async (jpegUri) => {
+      const fileName = `${randomUUID()}.jpg`;
+      await photoFiles.saveFile(fileName, jpegUri);
+      return fileName;
+    }),
+  );
 }
