@@ -1,9 +1,9 @@
 import { Argument, Command } from 'commander';
-import { OperatorError } from '../../common/operatorError.js';
 import { parseDatabaseUrl } from '../../config.js';
 import { runWithDatabase } from '../../db/database.js';
-import { findUserByEmail, updateUser } from '../../modules/users/users.repository.js';
+import { updateUser } from '../../modules/users/users.repository.js';
 import { roleSchema, type Role } from '../../modules/users/users.schemas.js';
+import { getUserByEmail } from '../users.js';
 
 export const setRoleCommand = new Command('set-role')
   .description('make a user a moderator, or a plain user again')
@@ -11,8 +11,7 @@ export const setRoleCommand = new Command('set-role')
   .addArgument(new Argument('<role>').choices(roleSchema.options))
   .action((email: string, role: Role) =>
     runWithDatabase(parseDatabaseUrl(process.env), async (db) => {
-      const user = await findUserByEmail(db, email.trim().toLowerCase());
-      if (!user) throw new OperatorError(`No user has email "${email}". They must sign in once.`);
+      const user = await getUserByEmail(db, email);
       await updateUser(db, user.id, { role });
       console.log(`${user.email} now has the ${role} role.`);
     }),
