@@ -42,7 +42,8 @@ export function createUserLayers({ colors }: Theme): MapLayer[] {
     {
       id: 'user-halo',
       type: 'circle',
-      style: { circleRadius: 22, circleColor: colors.routeLine, circleOpacity: 0.2 },
+      // Wider than a cluster, so that it still shows when one covers the dot.
+      style: { circleRadius: 32, circleColor: colors.routeLine, circleOpacity: 0.2 },
     },
     {
       id: 'user-dot',
