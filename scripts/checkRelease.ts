@@ -2,7 +2,15 @@
 
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, statSync, symlinkSync } from 'node:fs';
+import {
+  cpSync,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  symlinkSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -18,10 +26,19 @@ const IOS_USAGE_KEYS = [
   'NSPhotoLibraryUsageDescription',
 ];
 
+/** Metro caches inlined settings in TMPDIR. A real release must not reuse this check's API URL. */
+const CACHE_DIRECTORY = path.join(tmpdir(), 'lorepike-release-cache');
+
 function runExpo(...args: string[]): void {
+  mkdirSync(CACHE_DIRECTORY, { recursive: true });
   execFileSync('npx', ['expo', ...args], {
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_PUBLIC_API_URL: 'https://api.lorepike.test' },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_PUBLIC_API_URL: 'https://api.lorepike.test',
+      TMPDIR: CACHE_DIRECTORY,
+    },
   });
 }
 
