@@ -38,7 +38,12 @@ export function createRateLimiter(pool: Pool, secret: string): RateLimiter {
   }
 
   async function refund(limit: RateLimit, subject: string): Promise<void> {
-    await createCounter(limit).reward(computeHmac(secret, subject));
+    // The counter includes rejected uses, hence least(). The library's reward() would also open a
+    // new window with a negative count when it arrives just after the old one has ended.
+    await pool.query(
+      'UPDATE rate_limits SET points = least(points, $2) - 1 WHERE key = $1 AND points > 0',
+      [createCounter(limit).getKey(computeHmac(secret, subject)), limit.maxCount],
+    );
   }
 
   async function consume(limit: RateLimit, subject: string): Promise<void> {
@@ -46,8 +51,6 @@ export function createRateLimiter(pool: Pool, secret: string): RateLimiter {
       await createCounter(limit).consume(computeHmac(secret, subject));
     } catch (rejection) {
       if (!(rejection instanceof RateLimiterRes)) throw rejection;
-      // The library also counts a rejected use, which would cancel out a later refund.
-      await refund(limit, subject);
       throw createRateLimitError(limit, rejection.msBeforeNext);
     }
   }

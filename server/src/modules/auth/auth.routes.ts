@@ -1,3 +1,4 @@
+import { getClientSubnet } from '../../common/subnet.js';
 import { getBearerToken } from '../../http/authentication.js';
 import { defineRoute } from '../../http/defineRoute.js';
 import { codeRequestSchema, credentialsSchema, signInResultSchema } from './auth.schemas.js';
@@ -12,9 +13,8 @@ export const authRoutes = [
     path: '/auth/request-code',
     access: 'public',
     body: codeRequestSchema,
-    // request.ip is undefined once the client has disconnected.
     handler: ({ body, request }, dependencies) =>
-      requestSignInCode(dependencies, body.email, request.ip ?? 'unknown'),
+      requestSignInCode(dependencies, body.email, getClientSubnet(request.ip)),
   }),
   defineRoute({
     operationId: 'verifySignInCode',

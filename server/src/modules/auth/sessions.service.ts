@@ -1,4 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { DAY_MS, HOUR_MS } from '../../common/durations.js';
 import type { Database } from '../../db/database.js';
 import type { User } from '../users/users.schemas.js';
 import {
@@ -10,9 +11,9 @@ import {
 } from './sessions.repository.js';
 
 const TOKEN_BYTE_COUNT = 32;
-const SESSION_IDLE_TIMEOUT_MS = 90 * 24 * 60 * 60 * 1000;
+const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 // Renewing at most once an hour keeps most reads from writing a row.
-const SESSION_RENEWAL_INTERVAL_MS = 60 * 60 * 1000;
+const SESSION_RENEWAL_INTERVAL_MS = HOUR_MS;
 
 /** Returns a new bearer token, of which only the hash is stored. */
 export async function createSession(db: Database, userId: string): Promise<string> {

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { ApiError } from '../../common/apiError.js';
+import { MINUTE_MS } from '../../common/durations.js';
 import { computeHmac } from '../../common/hmac.js';
 import type { RateLimit } from '../../common/rateLimiter.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -26,11 +27,11 @@ const EMAIL_DAILY_LIMIT: RateLimit = { name: 'codes_per_email', maxCount: 10, wi
 export async function requestSignInCode(
   dependencies: Dependencies,
   email: string,
-  ipAddress: string,
+  clientSubnet: string,
 ): Promise<void> {
   const { rateLimiter } = dependencies;
   const uses = [
-    { limit: IP_HOURLY_LIMIT, subject: ipAddress },
+    { limit: IP_HOURLY_LIMIT, subject: clientSubnet },
     { limit: EMAIL_COOLDOWN, subject: email },
     { limit: EMAIL_DAILY_LIMIT, subject: email },
   ];
@@ -71,7 +72,7 @@ async function sendSignInCode({ db, config, mailer }: Dependencies, email: strin
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   // Sent before it is stored, so that a failed resend leaves the previous code valid.
   await mailer.sendMail(renderSignInEmail(email, code, CODE_LIFETIME_MIN));
-  const expiresAt = new Date(Date.now() + CODE_LIFETIME_MIN * 60_000);
+  const expiresAt = new Date(Date.now() + CODE_LIFETIME_MIN * MINUTE_MS);
   await upsertSignInCode(db, hashCredentials(config.AUTH_SECRET, { email, code }), expiresAt);
 }
 

@@ -1,3 +1,4 @@
+import { getClientSubnet } from '../../common/subnet.js';
 import { defineRoute } from '../../http/defineRoute.js';
 import { drivingRouteSchema, routeRequestSchema } from './routing.schemas.js';
 import { calculateRoute, getRateLimitedEngine } from './routing.service.js';
@@ -12,7 +13,7 @@ export const routingRoutes = [
     body: routeRequestSchema,
     response: drivingRouteSchema,
     handler: ({ body, user, request }, dependencies) => {
-      const engine = getRateLimitedEngine(dependencies, user?.id ?? String(request.ip));
+      const engine = getRateLimitedEngine(dependencies, user?.id ?? getClientSubnet(request.ip));
       return calculateRoute(engine, body.points);
     },
   }),
