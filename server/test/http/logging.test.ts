@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { beforeEach, expect, it } from 'vitest';
 import { createLogger } from '../../src/common/logger.js';
 import { createTestUser } from '../support/factories.js';
@@ -43,4 +44,18 @@ it('logs a database error without the values of its row', async () => {
 
   expect(logLines.join()).toContain('users_email_key');
   expect(logLines.join()).not.toContain(EMAIL);
+});
+
+it.each([
+  ['a data exception', sql`SELECT ${'38.8445,'}::float8`],
+  ['a syntax error', sql`SELECT ${'38.8445 &'}::tsquery`],
+  ['a PostGIS error', sql`SELECT ST_Buffer(ST_Point(0, 0), 1, ${'38.8445=1'})`],
+])('logs %s without the value that its message quotes', async (_kind, query) => {
+  const error = await query.execute(db).catch((rejection) => rejection);
+
+  logger.error({ err: error }, 'Request failed');
+
+  expect(error.message).toContain('38.8445');
+  expect(logLines.join()).toContain(error.code);
+  expect(logLines.join()).not.toContain('38.8445');
 });
