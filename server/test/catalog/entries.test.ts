@@ -1,7 +1,9 @@
+import { orderBy } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
-import { getDistanceM } from '../../src/common/geo.js';
-import { MAX_ACCESS_DISTANCE_M } from '../../src/modules/cases/cases.schemas.js';
+import { getDistanceM, METERS_PER_MILE } from '../../src/common/geo.js';
+import { categorySchema, MAX_ACCESS_DISTANCE_M } from '../../src/modules/cases/cases.schemas.js';
 import { readCatalog } from '../../src/modules/catalog/catalogFiles.js';
+import { loadPlaces } from '../../src/modules/places/placeData.js';
 import { STATE_NAMES } from '../../src/modules/places/states.js';
 
 const NON_ENTRANCE_KINDS = [
@@ -24,6 +26,10 @@ function getName({ state, slug }) {
   return `${state}/${slug}`;
 }
 
+function countEntries(isMatch) {
+  return entries.filter(isMatch).length;
+}
+
 function countWords(text) {
   return text.split(/\s+/).length;
 }
@@ -36,12 +42,31 @@ function normalizeTitle(title) {
 }
 
 describe('the bundled catalog', () => {
-  it('has at least 150 entries', () => {
-    expect(entries.length).toBeGreaterThanOrEqual(150);
+  it('has at least 1,000 entries', () => {
+    expect(entries.length).toBeGreaterThanOrEqual(1000);
   });
 
-  it('covers all six categories', () => {
-    expect(new Set(entries.map((entry) => entry.category)).size).toBe(6);
+  it('has at least 8 entries in each state and DC', () => {
+    const sparseStates = Object.keys(STATE_NAMES).filter(
+      (state) => countEntries((entry) => entry.state === state) < 8,
+    );
+
+    expect(sparseStates).toEqual([]);
+  });
+
+  it.each(categorySchema.options)('has at least 50 entries in %s', (category) => {
+    expect(countEntries((entry) => entry.category === category)).toBeGreaterThanOrEqual(50);
+  });
+
+  it('has at least 3 entries within 50 miles of each of the 100 largest cities', () => {
+    const towns = loadPlaces().filter(({ kind }) => kind === 'town');
+    const cities = orderBy(towns, ['population'], ['desc']).slice(0, 100);
+
+    const sparseCities = cities.filter(
+      (city) => countEntries(({ point }) => getDistanceM(city, point) <= 50 * METERS_PER_MILE) < 3,
+    );
+
+    expect(sparseCities).toEqual([]);
   });
 
   it.each([
