@@ -1,4 +1,5 @@
 import { createApp } from './app.js';
+import { runCleanupJobs } from './cleanup.js';
 import { runEntryPoint } from './common/operatorError.js';
 import { parseConfig } from './config.js';
 import { createDependencies } from './dependencies.js';
@@ -8,6 +9,8 @@ await runEntryPoint(async () => {
   const shutdownSignal = waitForShutdownSignal();
   const dependencies = createDependencies(parseConfig(process.env));
   const server = await startServer(createApp(dependencies), dependencies);
+  // An instance that restarts more often than the cleanup interval would otherwise never clean up.
+  await runCleanupJobs(dependencies);
   await shutdownSignal;
   await server.stop();
 });

@@ -2,11 +2,12 @@ import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { runCleanupJobs } from './cleanup.js';
+import { HOUR_MS } from './common/durations.js';
 import { OperatorError } from './common/operatorError.js';
 import type { Config } from './config.js';
 import { closeDependencies, type Dependencies } from './dependencies.js';
 
-const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
+const CLEANUP_INTERVAL_MS = HOUR_MS;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
