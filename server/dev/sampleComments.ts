@@ -1,6 +1,6 @@
+import { DAY_MS } from '../src/common/durations.js';
 import type { Database } from '../src/db/database.js';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const CASE_TITLE = 'Mothman Statue';
 
 const SAMPLE_COMMENTS = [

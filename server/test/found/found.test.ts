@@ -111,6 +111,22 @@ describe('POST /found', () => {
   });
 });
 
+describe('POST /found for a case that was unpublished before the mark synced', () => {
+  beforeEach(() => db.updateTable('cases').set({ status: 'unpublished' }).execute());
+
+  it('stores the mark', async () => {
+    await markFound(TEST_POINT, { foundAt: SATURDAY });
+
+    expect(await getItems('/found')).toMatchObject([{ caseId, foundAt: SATURDAY }]);
+  });
+
+  it('returns 404, without the distance, from 5 km away', async () => {
+    const response = await markFound(offsetNorth(TEST_POINT, -5000));
+
+    expect(response.body.code).toBe('case_not_found');
+  });
+});
+
 describe('GET /found', () => {
   it("omits another user's marks", async () => {
     const otherUser = await createTestUser(db);

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import type { Database } from '../../src/db/database.js';
+import { createTrip } from '../../src/modules/trips/tripEdits.service.js';
 import type { TripCreate } from '../../src/modules/trips/trips.schemas.js';
-import { createTrip } from '../../src/modules/trips/trips.service.js';
 import {
   createTestCases,
   createTestUser,

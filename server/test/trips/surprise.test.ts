@@ -118,6 +118,17 @@ describe('POST /trips/surprise', () => {
     });
   });
 
+  it('answers a retry with the stored trip although Premium has lapsed since', async () => {
+    const user = await createTestUser(db, { isPremium: true });
+    await createCasesAtKm(db, [1, 2]);
+    const { body: trip } = await postSurprise({}, user);
+    await db.updateTable('users').set({ premiumExpiresAt: null }).execute();
+
+    const response = await postSurprise({ id: trip.id }, user);
+
+    expect(response.body).toEqual(trip);
+  });
+
   it('counts 20 minutes at each stop', async () => {
     await createCasesAtKm(db, Array(8).fill(0));
 

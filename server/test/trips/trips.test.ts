@@ -8,6 +8,7 @@ import {
   createStopIds,
   createTestTrip,
   getEndpointAtKm,
+  updateTestCase,
 } from '../support/tripFactories.js';
 
 const server = await setUpTestServer();
@@ -47,6 +48,16 @@ describe('POST /trips', () => {
       corridorBoxes: [],
       updatedAt: expect.any(String),
     });
+  });
+
+  it('answers a retry with the stored trip although a stop was unpublished since', async () => {
+    const stopIds = await createStopIds(db, 1);
+    const { owner, trip } = await createTestTrip(server, { stopIds });
+    await updateTestCase(db, stopIds[0], { status: 'unpublished' });
+
+    const response = await postTrip(owner, { id: trip.id, stopIds });
+
+    expect(response.body).toMatchObject({ id: trip.id, stopIds });
   });
 
   it('routes between the access points of the stops', async () => {
@@ -248,6 +259,15 @@ describe('trip deletion', () => {
     await api.delete(path).set(owner.headers).expect(204);
 
     expect(await findTablesContaining(db, trip.id)).toEqual([]);
+  });
+
+  it('answers a retry with 204', async () => {
+    const { owner, path } = await createTestTrip(server);
+    await api.delete(path).set(owner.headers);
+
+    const response = await api.delete(path).set(owner.headers);
+
+    expect(response.status).toBe(204);
   });
 
   it('removes the trip with its account', async () => {

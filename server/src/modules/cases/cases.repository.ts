@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database.js';
 import type { DB } from '../../db/tables.js';
 import { toCase, type CaseRow } from './cases.mapper.js';
@@ -23,7 +23,16 @@ export async function findCase(db: Database, caseId: string): Promise<Case | und
   return row && toCase(row);
 }
 
-export async function isSavedOrFound(
+/** Returns cases of any status. */
+export async function findCasesById(db: Database, caseIds: string[]): Promise<Map<string, Case>> {
+  const rows = await selectCases(db)
+    .where('cases.id', '=', sql<string>`ANY(${caseIds})`)
+    .execute();
+  return new Map(rows.map((row) => [row.id, toCase(row)]));
+}
+
+/** Whether the user has saved the case, marked it Found or made it a stop of a trip. */
+export async function isReferencedByUser(
   db: Database,
   caseId: string,
   userId: string,
@@ -36,7 +45,12 @@ export async function isSavedOrFound(
     .selectFrom('foundMarks')
     .select('caseId')
     .where((eb) => eb.and({ caseId, userId }));
-  return (await save.union(mark).executeTakeFirst()) !== undefined;
+  const stop = db
+    .selectFrom('tripStops')
+    .innerJoin('trips', 'trips.id', 'tripStops.tripId')
+    .select('caseId')
+    .where((eb) => eb.and({ caseId, ownerId: userId }));
+  return (await save.union(mark).union(stop).executeTakeFirst()) !== undefined;
 }
 
 export async function deleteUnapprovedCases(db: Database, authorId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { ApiError } from '../../common/apiError.js';
 import type { Database } from '../../db/database.js';
 import type { User } from '../users/users.schemas.js';
-import { findCase, isSavedOrFound } from './cases.repository.js';
+import { findCase, isReferencedByUser } from './cases.repository.js';
 import type { Case } from './cases.schemas.js';
 
 /** Returns a case that `viewer` may read, or throws `case_not_found`. */
@@ -11,8 +11,9 @@ export async function getVisibleCase(
   viewer: User | undefined,
 ): Promise<Case> {
   const caseRecord = await findCase(db, caseId);
-  if (caseRecord && (await isVisibleTo(db, caseRecord, viewer))) return caseRecord;
-  throw createCaseNotFoundError(caseId);
+  if (!caseRecord) throw createCaseNotFoundError(caseId);
+  await assertCaseVisible(db, caseRecord, viewer);
+  return caseRecord;
 }
 
 /** Returns an approved case, or throws `case_not_found`. */
@@ -20,14 +21,19 @@ export function getApprovedCase(db: Database, caseId: string): Promise<Case> {
   return getVisibleCase(db, caseId, undefined);
 }
 
-/**
- * Returns a case that the user may save or mark Found: an approved one, or an unpublished one that
- * is already in their lists, so that a queued action still succeeds after a takedown.
- */
-export async function getCollectibleCase(db: Database, caseId: string, user: User): Promise<Case> {
-  const caseRecord = await getVisibleCase(db, caseId, user);
-  if (caseRecord.status === 'approved' || caseRecord.status === 'unpublished') return caseRecord;
+/** Returns a case that is or once was public, or throws `case_not_found`. */
+export async function getEverApprovedCase(db: Database, caseId: string): Promise<Case> {
+  const caseRecord = await findCase(db, caseId);
+  if (caseRecord?.status === 'approved' || caseRecord?.status === 'unpublished') return caseRecord;
   throw createCaseNotFoundError(caseId);
+}
+
+export async function assertCaseVisible(
+  db: Database,
+  caseRecord: Case,
+  viewer: User | undefined,
+): Promise<void> {
+  if (!(await isVisibleTo(db, caseRecord, viewer))) throw createCaseNotFoundError(caseRecord.id);
 }
 
 /** A hidden case gets the same error as a missing one, so that its existence stays private. */
@@ -43,5 +49,5 @@ async function isVisibleTo(
   if (caseRecord.status === 'approved') return true;
   if (!viewer) return false;
   if (viewer.role === 'moderator' || viewer.id === caseRecord.authorId) return true;
-  return caseRecord.status === 'unpublished' && isSavedOrFound(db, caseRecord.id, viewer.id);
+  return caseRecord.status === 'unpublished' && isReferencedByUser(db, caseRecord.id, viewer.id);
 }

@@ -1,3 +1,4 @@
+import { countRows } from '../../common/countRows.js';
 import {
   createPage,
   paginateNewestFirst,
@@ -30,13 +31,8 @@ export async function findFoundTime(
   return row?.foundAt;
 }
 
-export async function countFoundMarks(db: Database, userId: string): Promise<number> {
-  const { markCount } = await db
-    .selectFrom('foundMarks')
-    .select(db.fn.countAll<number>().as('markCount'))
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow();
-  return markCount;
+export function countFoundMarks(db: Database, userId: string): Promise<number> {
+  return countRows(db.selectFrom('foundMarks').where('userId', '=', userId));
 }
 
 export async function findFoundMarks(

@@ -1,9 +1,10 @@
 import { ApiError } from '../../common/apiError.js';
+import { DAY_MS } from '../../common/durations.js';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { updateUser } from '../users/users.repository.js';
 import type { User } from '../users/users.schemas.js';
-import { runWithUserLock } from '../users/users.service.js';
+import { createAccountDeletedError, runWithUserLock } from '../users/users.service.js';
 import {
   lockSubscription,
   lockUsers,
@@ -11,9 +12,7 @@ import {
   upsertSubscription,
 } from './premium.repository.js';
 
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
-
-export function requirePremium(user: User): void {
+export function assertPremium(user: User): void {
   if (!user.isPremium) throw new ApiError('premium_required', 'This route requires Premium');
 }
 
@@ -24,11 +23,12 @@ export async function redeemReceipt(
   receipt: string,
 ): Promise<User> {
   const subscription = await receiptVerifier.verifyReceipt(receipt);
-  if (!subscription) throw new ApiError('invalid_receipt', 'No connected store issued receipt');
+  if (!subscription) throw new ApiError('invalid_receipt', 'receipt is not from a connected store');
 
   return db.transaction().execute(async (transaction) => {
     const holderId = (await lockSubscription(transaction, subscription.id)) ?? userId;
     const lockedIds = await lockUsers(transaction, [userId, holderId]);
+    if (!lockedIds.includes(userId)) throw createAccountDeletedError();
     await upsertSubscription(transaction, userId, subscription);
 
     const previousHolderId = lockedIds.find((id) => id !== userId);
@@ -39,7 +39,7 @@ export async function redeemReceipt(
 
 /** Replaces the user's complimentary plan with one that ends `dayCount` days from now. */
 export function grantPremium(db: Database, userId: string, dayCount: number): Promise<User> {
-  const complimentaryExpiresAt = new Date(Date.now() + dayCount * MS_PER_DAY);
+  const complimentaryExpiresAt = new Date(Date.now() + dayCount * DAY_MS);
   return runWithUserLock(db, userId, async (transaction) => {
     await updateUser(transaction, userId, { complimentaryExpiresAt });
     return recalculatePremiumExpiry(transaction, userId);

@@ -1,11 +1,11 @@
 import type { Dependencies } from '../../dependencies.js';
-import { requirePremium } from '../premium/premium.service.js';
+import { assertPremium } from '../premium/premium.service.js';
 import { getElement } from '../routing/arrays.js';
 import { getRateLimitedEngine } from '../routing/routing.service.js';
 import { optimizePath } from '../routing/stopOrder.js';
 import type { User } from '../users/users.schemas.js';
+import { getTripAtVersion, updateTrip } from './tripEdits.service.js';
 import type { Trip } from './trips.schemas.js';
-import { getTripAtVersion, updateTrip } from './trips.service.js';
 import { getWaypoints } from './waypoints.js';
 
 /** Orders the stops for the shortest drive. The first and any unpublished ones keep their index. */
@@ -15,7 +15,7 @@ export async function autoRouteTrip(
   tripId: string,
   version: number,
 ): Promise<Trip> {
-  requirePremium(user);
+  assertPremium(user);
   const trip = await getTripAtVersion(dependencies.db, user.id, tripId, version);
   // The first stop is fixed, so the leg from the origin is the same in every order.
   const waypoints = getWaypoints({ ...trip, origin: null });

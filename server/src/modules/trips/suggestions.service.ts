@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit';
 import type { Page } from '../../common/pagination.js';
 import type { Coordinates } from '../../common/schemas.js';
 import type { Dependencies } from '../../dependencies.js';
+import { getAccessPoint } from '../cases/accessPoint.js';
 import type { CaseSummary } from '../cases/cases.schemas.js';
 import { getElement } from '../routing/arrays.js';
 import { getCorridorSections } from '../routing/corridor.js';
@@ -12,7 +13,7 @@ import { findBestInsertIndex, getPathCost, type LegCost } from '../routing/stopO
 import { findCasesAlongCorridor } from './suggestions.repository.js';
 import type { Suggestion, SuggestionQuery, Trip } from './trips.schemas.js';
 import { getTrip } from './trips.service.js';
-import { getAccessPoint, getWaypoints } from './waypoints.js';
+import { getWaypoints } from './waypoints.js';
 
 /** Bounds the size of the matrices. */
 const MAX_CANDIDATES = 40;

@@ -3,7 +3,8 @@ import { ApiError } from '../../common/apiError.js';
 import { METERS_PER_MILE } from '../../common/geo.js';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
-import { requirePremium } from '../premium/premium.service.js';
+import { getAccessPoint } from '../cases/accessPoint.js';
+import { assertPremium } from '../premium/premium.service.js';
 import { getElement } from '../routing/arrays.js';
 import type { DriveMatrix } from '../routing/engine.js';
 import { getMaxDriveDistanceM, SECONDS_PER_HOUR } from '../routing/estimate.js';
@@ -15,9 +16,9 @@ import {
   type CandidateCase,
 } from './surprise.repository.js';
 import { drawSurpriseStops, type SurpriseDraw } from './surpriseDraw.js';
+import { createTrip } from './tripEdits.service.js';
 import { MAX_TRIP_NAME_LENGTH, type SurpriseRequest, type Trip } from './trips.schemas.js';
-import { createTrip } from './trips.service.js';
-import { getAccessPoint } from './waypoints.js';
+import { findRetriedTrip } from './trips.service.js';
 
 const MIN_STOPS = 2;
 const DWELL_TIME_S = 20 * 60;
@@ -32,7 +33,10 @@ export async function createSurpriseTrip(
   user: User,
   request: SurpriseRequest,
 ): Promise<Trip> {
-  requirePremium(user);
+  const storedTrip = await findRetriedTrip(dependencies, user.id, request.id);
+  if (storedTrip) return storedTrip;
+
+  assertPremium(user);
   const cases = await findCandidateCases(dependencies.db, user.id, request);
   const points = [request.origin, ...cases.map(getAccessPoint)];
   const matrix = await getRateLimitedEngine(dependencies, user.id).getMatrix(points, points);

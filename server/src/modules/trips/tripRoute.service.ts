@@ -1,9 +1,10 @@
 import { hash } from 'node:crypto';
+import { HOUR_MS } from '../../common/durations.js';
 import type { Database } from '../../db/database.js';
 import { getRoadNetworkVersion } from '../roads/network.repository.js';
+import { getElement } from '../routing/arrays.js';
 import { getCorridorBoxes, getCorridorSections } from '../routing/corridor.js';
 import type { RoutingEngine } from '../routing/engine.js';
-import { getElement } from '../routing/arrays.js';
 import { calculateRoute } from '../routing/routing.service.js';
 import type { CachedRoute } from './trips.repository.js';
 import type { TripRoute } from './trips.schemas.js';
@@ -20,10 +21,17 @@ export async function resolveTripRoute(
   cached?: CachedRoute,
 ): Promise<CachedRoute> {
   const waypoints = getWaypoints(itinerary);
-  const routeKey = hash('sha256', JSON.stringify([await getRoadNetworkVersion(db), waypoints]));
-  const route =
-    routeKey === cached?.routeKey ? cached.route : await calculateTripRoute(engine, waypoints);
-  return { route, routeKey };
+  const networkVersion = await getRoadNetworkVersion(db);
+  const isCurrent =
+    cached && cached.routeKey === getRouteKey(cached.route, waypoints, networkVersion);
+  const route = isCurrent ? cached.route : await calculateTripRoute(engine, waypoints);
+  return { route, routeKey: getRouteKey(route, waypoints, networkVersion) };
+}
+
+/** With roads loaded, an estimate may come from a search that timed out, so it expires hourly. */
+function getRouteKey(route: TripRoute, waypoints: Waypoint[], networkVersion: number): string {
+  const hour = route.isEstimate && networkVersion > 0 ? Math.floor(Date.now() / HOUR_MS) : null;
+  return hash('sha256', JSON.stringify([networkVersion, waypoints, hour]));
 }
 
 async function calculateTripRoute(

@@ -1,4 +1,5 @@
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
+import { countRows } from '../../common/countRows.js';
 import {
   createPage,
   paginateNewestFirst,
@@ -7,8 +8,7 @@ import {
 } from '../../common/pagination.js';
 import type { Database } from '../../db/database.js';
 import type { DB, Trips } from '../../db/tables.js';
-import { toCase } from '../cases/cases.mapper.js';
-import { selectCases } from '../cases/cases.repository.js';
+import { findCasesById } from '../cases/cases.repository.js';
 import type { Case } from '../cases/cases.schemas.js';
 import { tripEndpointSchema, tripRouteSchema, type Trip, type TripRoute } from './trips.schemas.js';
 
@@ -46,21 +46,12 @@ export async function findTrips(
   return createPage(records, PAGE_SIZE, ({ updatedAt, id }) => ({ time: updatedAt, id }));
 }
 
-export async function countTrips(db: Database, ownerId: string): Promise<number> {
-  const { tripCount } = await db
-    .selectFrom('trips')
-    .select((eb) => eb.fn.countAll<number>().as('tripCount'))
-    .where('ownerId', '=', ownerId)
-    .executeTakeFirstOrThrow();
-  return tripCount;
+export function countTrips(db: Database, ownerId: string): Promise<number> {
+  return countRows(db.selectFrom('trips').where('ownerId', '=', ownerId));
 }
 
-/** Returns cases of any status. */
-export async function findCasesById(db: Database, caseIds: string[]): Promise<Map<string, Case>> {
-  const rows = await selectCases(db)
-    .where('cases.id', '=', sql<string>`ANY(${caseIds})`)
-    .execute();
-  return new Map(rows.map((row) => [row.id, toCase(row)]));
+export async function hasTrip(db: Database, tripId: string): Promise<boolean> {
+  return (await countRows(db.selectFrom('trips').where('id', '=', tripId))) > 0;
 }
 
 /** Returns false, and writes nothing, if the id is taken. */
@@ -108,13 +99,8 @@ export async function updateCachedRoute(
     .execute();
 }
 
-export async function deleteTrip(db: Database, ownerId: string, tripId: string): Promise<boolean> {
-  const { numDeletedRows } = await db
-    .deleteFrom('trips')
-    .where('id', '=', tripId)
-    .where('ownerId', '=', ownerId)
-    .executeTakeFirst();
-  return numDeletedRows > 0;
+export async function deleteTrip(db: Database, ownerId: string, tripId: string): Promise<void> {
+  await db.deleteFrom('trips').where('id', '=', tripId).where('ownerId', '=', ownerId).execute();
 }
 
 function selectTrips(db: Database, ownerId: string): SelectQueryBuilder<DB, 'trips', TripRow> {

@@ -4,6 +4,7 @@ import { defineRoute } from '../../http/defineRoute.js';
 import { autoRouteTrip } from './autoRoute.service.js';
 import { listSuggestions } from './suggestions.service.js';
 import { createSurpriseTrip } from './surprise.service.js';
+import { appendStop, createTrip, deleteOwnTrip, updateTrip } from './tripEdits.service.js';
 import {
   autoRouteSchema,
   stopAdditionSchema,
@@ -14,14 +15,7 @@ import {
   tripSchema,
   tripUpdateSchema,
 } from './trips.schemas.js';
-import {
-  appendStop,
-  createTrip,
-  getTrip,
-  listTrips,
-  removeTrip,
-  updateTrip,
-} from './trips.service.js';
+import { getTrip, listTrips } from './trips.service.js';
 
 export const tripRoutes = [
   defineRoute({
@@ -85,7 +79,7 @@ export const tripRoutes = [
     path: '/trips/:id',
     access: 'user',
     params: idParamsSchema,
-    handler: ({ user, params }, { db }) => removeTrip(db, user.id, params.id),
+    handler: ({ user, params }, { db }) => deleteOwnTrip(db, user.id, params.id),
   }),
   defineRoute({
     operationId: 'appendTripStop',

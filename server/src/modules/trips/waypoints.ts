@@ -1,5 +1,5 @@
 import type { Coordinates } from '../../common/schemas.js';
-import type { CaseSummary } from '../cases/cases.schemas.js';
+import { getAccessPoint } from '../cases/accessPoint.js';
 import type { Trip } from './trips.schemas.js';
 
 export type Itinerary = Pick<Trip, 'origin' | 'stops' | 'destination'>;
@@ -7,13 +7,6 @@ export type Itinerary = Pick<Trip, 'origin' | 'stops' | 'destination'>;
 export interface Waypoint extends Coordinates {
   /** Null for the origin and the destination. */
   stopId: string | null;
-}
-
-export function getAccessPoint({
-  accessLat,
-  accessLng,
-}: Pick<CaseSummary, 'accessLat' | 'accessLng'>): Coordinates {
-  return { lat: accessLat, lng: accessLng };
 }
 
 /** Returns the points that a trip's route visits, which leave out unpublished stops. */

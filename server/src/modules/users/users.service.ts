@@ -16,13 +16,16 @@ export function runWithUserLock<Result>(
   action: (transaction: Database, user: User) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (transaction) => {
-    const user = requireUser(await findUserForUpdate(transaction, userId));
+    const user = await findUserForUpdate(transaction, userId);
+    if (!user) throw createAccountDeletedError();
     return action(transaction, user);
   });
 }
 
 export async function renameUser(db: Database, userId: string, displayName: string): Promise<User> {
-  return requireUser(await updateUser(db, userId, { displayName }));
+  const user = await updateUser(db, userId, { displayName });
+  if (!user) throw createAccountDeletedError();
+  return user;
 }
 
 /** Foreign keys delete the user's other rows, and clear `authorId` on the cases that remain. */
@@ -34,7 +37,6 @@ export async function deleteAccount(dependencies: Dependencies, userId: string):
   await deleteOrphanedPhotos(dependencies);
 }
 
-function requireUser(user: User | undefined): User {
-  if (!user) throw new ApiError('unauthenticated', 'The account was deleted during the request');
-  return user;
+export function createAccountDeletedError(): ApiError {
+  return new ApiError('unauthenticated', 'The account was deleted during the request');
 }
