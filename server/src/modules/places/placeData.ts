@@ -14,6 +14,9 @@ const TOWN_NAME_OVERRIDES: Record<string, string> = {
   'New York': 'New York City',
 };
 
+// GeoNames gives this village 288,649 people, which would rank it above every city near it.
+const POPULATION_OVERRIDES: Record<string, number> = { 'Meads, KY': 0 };
+
 export function loadZipCodes(): ZipCodes[] {
   return Object.keys(STATE_NAMES)
     .flatMap((state) => zipcodes.lookupByState(state))
@@ -56,7 +59,7 @@ function loadGeoNamesTowns(): PlaceRow[] {
         state: adminCode,
         lat,
         lng,
-        population,
+        population: POPULATION_OVERRIDES[`${name}, ${adminCode}`] ?? population,
       };
     })
     .sort((first, second) => second.population - first.population);
