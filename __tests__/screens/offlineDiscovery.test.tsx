@@ -62,7 +62,7 @@ describe.each(['offline', 'hanging'] as const)('after a restart with the network
     await openTab('Nearby');
 
     await expectCaseTitles(NEAREST_FIRST);
-    expect(await screen.findByText('Showing your download of this area.')).toBeOnTheScreen();
+    expect(await screen.findByText('Showing your download.')).toBeOnTheScreen();
   });
 
   it('shows the pins and the list in view', async () => {
@@ -81,7 +81,7 @@ describe.each(['offline', 'hanging'] as const)('after a restart with the network
     await searchFor('point pl');
 
     expect(await screen.findByRole('button', { name: 'Point Pleasant, WV' })).toBeOnTheScreen();
-    expect(await screen.findByText('Showing matches on this phone only.')).toBeOnTheScreen();
+    expect(await screen.findByText('Searching this phone only.')).toBeOnTheScreen();
   });
 
   it('says that an area outside every download is not downloaded', async () => {
@@ -150,7 +150,7 @@ it('warns when the radius reaches past the download', async () => {
 
   await pressRadio('100 mi');
 
-  expect(await screen.findByText(/only partly downloaded/)).toBeOnTheScreen();
+  expect(await screen.findByText(/cases may be missing/)).toBeOnTheScreen();
 });
 
 it('does not claim that nothing matches a search of the phone alone', async () => {

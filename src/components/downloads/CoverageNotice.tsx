@@ -24,13 +24,13 @@ export const COVERAGE_DETAILS: Record<Coverage, CoverageDetails> = {
     icon: 'checkmark-circle',
     tone: 'success',
     label: 'Showing your download',
-    message: 'Showing your download of this area.',
+    message: 'Showing your download.',
   },
   partial: {
     icon: 'contrast',
     tone: 'info',
     label: 'Only partly downloaded',
-    message: 'This area is only partly downloaded, so cases may be missing.',
+    message: 'Only partly downloaded, so cases may be missing.',
   },
   none: {
     icon: 'cloud-offline-outline',

@@ -25,10 +25,7 @@ interface NewDownloadSheetProps {
   onClose: () => void;
 }
 
-function DownloadSteps({
-  target,
-  onClose,
-}: Pick<NewDownloadSheetProps, 'target' | 'onClose'>): ReactElement {
+function DownloadSteps({ description, target, onClose }: NewDownloadSheetProps): ReactElement {
   const { data: plan, error, refetch } = useDownloadPlan(target);
   const job = useNewDownloadJob(target.trip?.id);
   const startDownload = useStartDownload();
@@ -37,6 +34,7 @@ function DownloadSteps({
   if (plan) {
     return (
       <>
+        <Text color="textSecondary">{description}</Text>
         <DownloadContents plan={plan} />
         <Button
           icon="arrow-down-circle"
@@ -69,6 +67,7 @@ function ProgressStep({ job }: { job: DownloadJob }): ReactElement {
   const { downloadManager } = useRuntime();
   return (
     <>
+      <Text color="textSecondary">You can keep browsing. Leave Lorepike open until it’s done.</Text>
       <DownloadContents plan={job.plan} />
       <DownloadProgress progress={job.progress} />
       <Button
@@ -81,12 +80,8 @@ function ProgressStep({ job }: { job: DownloadJob }): ReactElement {
 }
 
 /** Shows the size of `target`, then the progress. Closing the sheet does not cancel the download. */
-export function NewDownloadSheet({
-  title,
-  description,
-  target,
-  onClose,
-}: NewDownloadSheetProps): ReactElement {
+export function NewDownloadSheet(props: NewDownloadSheetProps): ReactElement {
+  const { title, target, onClose } = props;
   const job = useNewDownloadJob(target.trip?.id);
   const [downloadId, setDownloadId] = useState<string>();
   if (job && job.plan.id !== downloadId) setDownloadId(job.plan.id);
@@ -98,12 +93,7 @@ export function NewDownloadSheet({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <Text color="textSecondary">
-        {job
-          ? 'You can close this and keep browsing. Leave Lorepike open until it’s done.'
-          : description}
-      </Text>
-      <DownloadSteps target={target} onClose={onClose} />
+      <DownloadSteps {...props} />
     </Sheet>
   );
 }

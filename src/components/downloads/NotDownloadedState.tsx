@@ -1,9 +1,14 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { Coverage } from '@/models/download';
 
 import { EmptyState } from '../common/EmptyState';
+import { Notice } from '../common/Notice';
 import { COVERAGE_DETAILS } from './CoverageNotice';
+
+/** In a shorter window, the tab bar would cover the message and its button. */
+const MIN_EMPTY_STATE_WINDOW_HEIGHT = 800;
 
 interface NotDownloadedStateProps {
   coverage: Coverage;
@@ -12,11 +17,12 @@ interface NotDownloadedStateProps {
 
 /** Stands in for a list that neither the server nor a download can fill. */
 export function NotDownloadedState({ coverage, onRetry }: NotDownloadedStateProps): ReactElement {
+  const Layout = useWindowDimensions().height < MIN_EMPTY_STATE_WINDOW_HEIGHT ? Notice : EmptyState;
   return (
-    <EmptyState
+    <Layout
       icon="cloud-offline-outline"
       title={COVERAGE_DETAILS[coverage].label}
-      message="Cases here need a connection. Next time, download the area from the Map before you go."
+      message="Connect to see its cases, or to download it from the Map."
       action={{ label: 'Retry', onPress: onRetry }}
     />
   );

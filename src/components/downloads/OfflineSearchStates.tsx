@@ -4,7 +4,7 @@ import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';
 
 export function OfflineSearchNotice(): ReactElement {
-  return <Notice icon="phone-portrait-outline" message="Showing matches on this phone only." />;
+  return <Notice icon="phone-portrait-outline" message="Searching this phone only." />;
 }
 
 export function NoOfflineMatchesState({ onRetry }: { onRetry: () => void }): ReactElement {
