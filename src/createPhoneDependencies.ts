@@ -7,6 +7,7 @@ import { createMapboxTileStore } from '@/services/downloads/mapboxTileStore';
 import { expoLocation } from '@/services/location/expoLocation';
 import { createDeviceNetwork } from '@/services/network/deviceNetwork';
 import { documentPhotoFiles } from '@/services/photos/documentPhotoFiles';
+import { prefetchImages } from '@/services/prefetchImages';
 import { shareFile } from '@/services/shareFile';
 import { secureTokenStore } from '@/services/storage/secureTokenStore';
 
@@ -15,6 +16,7 @@ export function createPhoneDependencies(apiUrl: string): AppDependencies {
     apiUrl,
     MapView: createMapboxView(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
     tileStore: createMapboxTileStore(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
+    prefetchImages,
     shareFile,
     storage: createMMKV(),
     tokenStore: secureTokenStore,

@@ -1,5 +1,3 @@
-import { Image } from 'expo-image';
-
 import type { AppRuntime } from '@/runtime/appRuntime';
 import { getCase } from '@/services/api/cases';
 import { EMPTY_FILTER } from '@/stores/filterStore';
@@ -69,12 +67,11 @@ describe('startDownload', () => {
   it('prefetches the thumbnail of each case with a photo', async () => {
     const photoId = '11111111-1111-4111-8111-111111111111';
     await server.createCase({ photoIds: [photoId] });
-    const prefetch = jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
 
     await createTestDownload(runtime);
 
-    expect(prefetch.mock.calls).toEqual([
-      [[`${server.apiUrl}/photos/${photoId}/thumbnail`], 'disk'],
+    expect(device.dependencies.prefetchImages.mock.calls).toEqual([
+      [[`${server.apiUrl}/photos/${photoId}/thumbnail`]],
     ]);
   });
 

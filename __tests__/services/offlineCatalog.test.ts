@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit/math';
+import { randomUUID } from 'expo-crypto';
 import fc from 'fast-check';
 
 import { CATEGORIES } from '@/constants/categories';
@@ -78,6 +79,33 @@ describe('getMapMarkers', () => {
     const { pins } = catalog.getMapMarkers({ bbox, filter: EMPTY_FILTER });
 
     expect(pins.map(({ lng }) => lng).sort()).toEqual([-176.6, 173.2]);
+  });
+});
+
+describe('listCasesInView', () => {
+  const query = { bbox: TEST_BOX, filter: EMPTY_FILTER };
+
+  it('includes a trip stop without a download', async () => {
+    const { token, headers, ...user } = await server.createUser();
+    const { id } = await server.createCase({ title: 'TNT Bunkers' });
+    const runtime = createTestRuntime();
+    runtime.sessionManager.startSession({ token, user, isNewUser: false });
+
+    await runtime.tripManager.createTrip({ id: randomUUID(), name: 'Monsters', stopIds: [id] });
+
+    expect(getCatalog(runtime).listCasesInView(query)).toMatchObject([{ title: 'TNT Bunkers' }]);
+  });
+
+  it('drops a downloaded case as soon as its viewed copy is unlisted', async () => {
+    const { id } = await server.createCase();
+    const runtime = createTestRuntime();
+    await createTestDownload(runtime);
+    const catalog = getCatalog(runtime);
+    runtime.caseCache.recordView(catalog.listCasesInView(query)[0]);
+
+    runtime.caseCache.markUnlisted(id);
+
+    expect(catalog.listCasesInView(query)).toEqual([]);
   });
 });
 

@@ -62,6 +62,7 @@ export function createTestDevice(initialConditions: Partial<TestConditions> = {}
     dependencies: {
       storage: createMMKV(),
       tileStore: createSimulatedTileStore(conditions, 0),
+      prefetchImages: jest.fn().mockResolvedValue(true),
       shareFile: jest.fn<Promise<void>, [SharedFile]>(),
       tokenStore: createMemoryTokenStore(),
       location,

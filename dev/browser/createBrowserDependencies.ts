@@ -1,4 +1,5 @@
 import type { AppDependencies, Network } from '@/models/dependencies';
+import { prefetchImages } from '@/services/prefetchImages';
 
 import { getDevApiUrl } from '../getDevApiUrl';
 import { createFakeBilling } from '../simulation/fakeBilling';
@@ -41,6 +42,7 @@ export function createBrowserDependencies(): AppDependencies {
     apiUrl: getDevApiUrl(window.location.hostname),
     MapView: MapLibreView,
     tileStore: createSimulatedTileStore(previewConditions, TILE_STEP_DURATION_MS),
+    prefetchImages,
     shareFile: saveFile,
     storage: browserStorage,
     tokenStore: browserTokenStore,

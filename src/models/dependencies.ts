@@ -65,6 +65,8 @@ export interface AppDependencies {
   MapView: ComponentType<MapViewProps>;
   /** Null in a build without a Mapbox token. */
   tileStore: TileStore | null;
+  /** Stores images in the disk cache. It never settles for an empty `urls`. */
+  prefetchImages: (urls: string[]) => Promise<boolean>;
   shareFile: (file: SharedFile) => Promise<void>;
   storage: KeyValueStorage;
   tokenStore: TokenStore;

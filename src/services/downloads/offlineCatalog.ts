@@ -1,16 +1,18 @@
+import { uniqBy } from 'es-toolkit/array';
+
 import type { CaseFilter, CaseSummary, MapMarkers, NearbyCase, SearchResults } from '@/models/case';
 import type { Coverage, Download, Searchable } from '@/models/download';
 import type { BoundingBox, Coordinates } from '@/models/geo';
 import { containsPoint, getBoxCenter, getCircleBox, getCoverage } from '@/utils/boundingBox';
 import { getCaseStatus } from '@/utils/case';
 import { getDistanceM, METERS_PER_MILE } from '@/utils/geo';
-import { toSearchableCase } from '@/utils/searchText';
+import { parseSearchTerms, toSearchableCase } from '@/utils/searchText';
 
 import type { AreaQuery, NearbyQuery } from '../api/cases';
 import type { CaseCache } from '../storage/caseCache';
 import type { DownloadStorage } from './downloadStorage';
 import { createMarkers } from './offlineMarkers';
-import { searchIndex } from './offlineSearch';
+import { searchIndex, selectCandidates } from './offlineSearch';
 
 /** Answers the discovery queries from downloads, and from viewed, saved, Found and trip cases. */
 export interface OfflineCatalog {
@@ -38,35 +40,50 @@ function sortByDistance(cases: CaseSummary[], origin: Coordinates): NearbyCase[]
     .sort((first, second) => first.distanceM - second.distanceM || (first.id < second.id ? -1 : 1));
 }
 
+interface UserIndex {
+  source: CaseSummary[];
+  listedCases: Searchable<CaseSummary>[];
+  caseIds: Set<string>;
+}
+
+function createUserIndex(source: CaseSummary[]): UserIndex {
+  return {
+    source,
+    listedCases: source.filter((item) => getCaseStatus(item) === 'approved').map(toSearchableCase),
+    caseIds: new Set(source.map(({ id }) => id)),
+  };
+}
+
 export function createOfflineCatalog(
   downloads: Download[],
   downloadStorage: DownloadStorage,
   caseCache: CaseCache,
 ): OfflineCatalog {
   const downloadedBoxes = downloads.flatMap(({ boxes }) => boxes);
-  const oldestFirst = [...downloads].sort(
-    (first, second) => Date.parse(first.updatedAt) - Date.parse(second.updatedAt),
+  const newestFirst = [...downloads].sort(
+    (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
   );
+  let userIndex: UserIndex | undefined;
 
-  /** Of two copies of a case, the later one wins. The copy in `caseCache` is always the newest. */
-  function mergeWithUserCases(cases: Searchable<CaseSummary>[]): Searchable<CaseSummary>[] {
-    const casesById = new Map(cases.map((caseSummary) => [caseSummary.id, caseSummary]));
-    for (const caseId of caseCache.getUserCaseIds()) {
-      const userCase = caseCache.getCase(caseId);
-      if (!userCase) continue;
-      if (getCaseStatus(userCase) === 'approved') casesById.set(caseId, toSearchableCase(userCase));
-      else casesById.delete(caseId);
-    }
-    return [...casesById.values()];
+  /** The user's copy of a case is never older than an index, so it replaces every other copy. */
+  function getUserIndex(): UserIndex {
+    const userCases = caseCache.getUserCases();
+    if (userIndex?.source !== userCases) userIndex = createUserIndex(userCases);
+    return userIndex;
   }
 
   function findCases({ bbox, filter }: AreaQuery, extraCases: CaseSummary[] = []): CaseSummary[] {
-    const downloadedCases = oldestFirst
+    const { listedCases, caseIds } = getUserIndex();
+
+    function isMatch(caseSummary: CaseSummary): boolean {
+      return containsPoint(bbox, caseSummary) && matchesFilter(caseSummary, filter);
+    }
+
+    const downloadedCases = newestFirst
       .filter(({ boxes }) => getCoverage(bbox, boxes) !== 'none')
-      .flatMap(({ id }) => downloadStorage.getIndex(id).cases);
-    return mergeWithUserCases([...extraCases.map(toSearchableCase), ...downloadedCases]).filter(
-      (caseSummary) => containsPoint(bbox, caseSummary) && matchesFilter(caseSummary, filter),
-    );
+      .flatMap(({ id }) => downloadStorage.getIndex(id).cases.filter(isMatch));
+    const otherCases = uniqBy([...downloadedCases, ...extraCases.filter(isMatch)], ({ id }) => id);
+    return [...listedCases.filter(isMatch), ...otherCases.filter(({ id }) => !caseIds.has(id))];
   }
 
   function listNearbyCases(query: NearbyQuery): NearbyCase[] {
@@ -76,9 +93,14 @@ export function createOfflineCatalog(
   }
 
   function searchPlaces(searchText: string): SearchResults {
-    const indexes = oldestFirst.map(({ id }) => downloadStorage.getIndex(id));
-    const cases = mergeWithUserCases(indexes.flatMap((index) => index.cases));
-    return searchIndex({ cases, places: indexes.flatMap((index) => index.places) }, searchText);
+    const { listedCases, caseIds } = getUserIndex();
+    const terms = parseSearchTerms(searchText);
+    const indexes = newestFirst.map(({ id }) => downloadStorage.getIndex(id));
+    const places = indexes.flatMap((index) => selectCandidates(index.places, terms));
+    const downloadedCases = indexes
+      .flatMap((index) => selectCandidates(index.cases, terms))
+      .filter(({ id }) => !caseIds.has(id));
+    return searchIndex({ cases: [...listedCases, ...downloadedCases], places }, terms);
   }
 
   return {

@@ -32,9 +32,11 @@ export function createMarkers(cases: CaseSummary[], bbox: BoundingBox): MapMarke
   const spanDeg = Math.max(getWidthDeg(bbox), north - south);
   // A power of two keeps the cells in place while the map pans.
   const cellSizeDeg = 2 ** Math.ceil(Math.log2(spanDeg / MAX_CELLS_PER_SIDE));
+  const columnCount = Math.ceil(360 / cellSizeDeg) + 1;
   const cells = groupBy(
     cases,
-    ({ lat, lng }) => `${Math.floor(lat / cellSizeDeg)},${Math.floor(lng / cellSizeDeg)}`,
+    ({ lat, lng }) =>
+      Math.floor((lat + 90) / cellSizeDeg) * columnCount + Math.floor((lng + 180) / cellSizeDeg),
   );
   const [singles, groups] = partition(Object.values(cells), (cell) => cell.length === 1);
   return { pins: singles.flat(), clusters: groups.map(createCluster) };

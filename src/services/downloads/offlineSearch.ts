@@ -2,7 +2,7 @@ import { uniqBy } from 'es-toolkit/array';
 
 import type { SearchResults } from '@/models/case';
 import type { DownloadIndex } from '@/models/download';
-import { parseSearchTerms, type SearchTerm } from '@/utils/searchText';
+import type { SearchTerm } from '@/utils/searchText';
 
 const MAX_RESULT_COUNT = 8;
 const MATCH_SCORES = { none: 0, wordPrefixes: 1, prefix: 2, exact: 3 };
@@ -10,6 +10,16 @@ const MATCH_SCORES = { none: 0, wordPrefixes: 1, prefix: 2, exact: 3 };
 interface SearchItem {
   searchText: string;
   population?: number;
+}
+
+/** A quick first pass: keeps the items with a word that starts like one of `terms`. */
+export function selectCandidates<Item extends SearchItem>(
+  items: Item[],
+  terms: SearchTerm[],
+): Item[] {
+  // A normalized word has only letters and digits, so it needs no escaping.
+  const pattern = new RegExp(`(?:^| )(?:${terms.map(({ text }) => text.split(' ')[0]).join('|')})`);
+  return items.filter(({ searchText }) => pattern.test(searchText));
 }
 
 function createScorer({ text }: SearchTerm): (searchText: string) => number {
@@ -43,14 +53,13 @@ function findMatches<Item extends SearchItem>(
     (first, second) =>
       second.score - first.score ||
       (second.item.population ?? 0) - (first.item.population ?? 0) ||
-      first.item.searchText.localeCompare(second.item.searchText),
+      (first.item.searchText < second.item.searchText ? -1 : 1),
   );
   return matches.map(({ item }) => item);
 }
 
 /** Matches as the server does, except for misspellings and ZIP codes. */
-export function searchIndex({ cases, places }: DownloadIndex, query: string): SearchResults {
-  const terms = parseSearchTerms(query);
+export function searchIndex({ cases, places }: DownloadIndex, terms: SearchTerm[]): SearchResults {
   const placeMatches = findMatches(places, terms, (place, state) => place.state === state);
   const caseMatches = findMatches(cases, terms, ({ locality }, state) =>
     locality.endsWith(`, ${state}`),

@@ -1,17 +1,17 @@
 import { chunk } from 'es-toolkit/array';
-import { Image } from 'expo-image';
 
 import type { CaseSummary } from '@/models/case';
+import type { AppDependencies } from '@/models/dependencies';
 import type { TransferOptions } from '@/models/download';
 import { applyTimeout } from '@/utils/timeout';
 
-// `Image.prefetch` has no progress, cancellation or timeout, so it gets a few URLs at a time.
+// `prefetchImages` has no progress, cancellation or timeout, so it gets a few URLs at a time.
 const BATCH_SIZE = 8;
 const BATCH_TIMEOUT_MS = 20_000;
 
 /** Never rejects: a case shows its cover art in place of a missing thumbnail. */
 export async function prefetchThumbnails(
-  apiUrl: string,
+  { apiUrl, prefetchImages }: Pick<AppDependencies, 'apiUrl' | 'prefetchImages'>,
   cases: CaseSummary[],
   { signal, onProgress }: TransferOptions,
 ): Promise<void> {
@@ -20,7 +20,7 @@ export async function prefetchThumbnails(
   for (const [index, batch] of batches.entries()) {
     if (signal.aborted) return;
     try {
-      await applyTimeout(Image.prefetch(batch, 'disk'), BATCH_TIMEOUT_MS);
+      await applyTimeout(prefetchImages(batch), BATCH_TIMEOUT_MS);
     } catch {
       // The remaining batches would time out too.
       return;

@@ -1,6 +1,6 @@
 import { difference, intersection } from 'es-toolkit/array';
 
-import type { TileStore } from '@/models/dependencies';
+import type { AppDependencies } from '@/models/dependencies';
 import type { Download, DownloadContent, DownloadPlan, TransferOptions } from '@/models/download';
 import { throwIfAborted } from '@/utils/abort';
 import { getAreaName } from '@/utils/download';
@@ -17,13 +17,14 @@ import { prefetchThumbnails } from './thumbnails';
 const CONTENT_END_PROGRESS = 0.1;
 const THUMBNAILS_END_PROGRESS = 0.25;
 
-export interface TransferContext {
+export interface TransferContext extends Pick<
+  AppDependencies,
+  'apiUrl' | 'prefetchImages' | 'tileStore'
+> {
   api: ApiClient;
-  apiUrl: string;
   caseCache: CaseCache;
   downloadStorage: DownloadStorage;
   repository: DownloadRepository;
-  tileStore: TileStore | null;
 }
 
 /** What a transfer does about map tiles: fetch them, keep the stored ones, or go without. */
@@ -62,7 +63,8 @@ async function updateRemovedUserCases(
 ): Promise<void> {
   const currentIds = cases.map(({ id }) => id);
   const removedIds = difference(downloadStorage.getCaseIds(downloadId), currentIds);
-  for (const caseId of intersection(removedIds, caseCache.getUserCaseIds())) {
+  const userCaseIds = caseCache.getUserCases().map(({ id }) => id);
+  for (const caseId of intersection(removedIds, userCaseIds)) {
     try {
       caseCache.putCase(await getCase(api, caseId, signal));
     } catch (error) {
@@ -84,7 +86,7 @@ export async function transferDownload(
   transfer.onProgress(CONTENT_END_PROGRESS);
 
   const thumbnailTransfer = scaleProgress(transfer, CONTENT_END_PROGRESS, THUMBNAILS_END_PROGRESS);
-  await prefetchThumbnails(context.apiUrl, content.cases, thumbnailTransfer);
+  await prefetchThumbnails(context, content.cases, thumbnailTransfer);
 
   const tileTransfer = scaleProgress(transfer, THUMBNAILS_END_PROGRESS, 1);
   const hasTiles =

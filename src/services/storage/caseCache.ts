@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit/array';
+
 import type { Case, CaseSummary } from '@/models/case';
 import type { KeyValueStorage } from '@/models/dependencies';
 import { isFullCase } from '@/utils/case';
@@ -25,8 +27,8 @@ export interface CaseCache {
   getReferences: (owner: string) => string[];
   /** Replaces the references of `owner`, and removes the cases that lose their last one. */
   setReferences: (owner: string, caseIds: string[]) => void;
-  /** The cases referenced by every owner that starts with `USER_KEY_PREFIX`. */
-  getUserCaseIds: () => string[];
+  /** The cases of every owner under `USER_KEY_PREFIX`, as the same array until the next write. */
+  getUserCases: () => (Case | CaseSummary)[];
   /** Clears the references of every owner that starts with `USER_KEY_PREFIX`. */
   releaseUserReferences: () => void;
 }
@@ -34,8 +36,10 @@ export interface CaseCache {
 export function createCaseCache(storage: KeyValueStorage): CaseCache {
   const cases = createRecordTable<Case | CaseSummary>(storage, 'cases');
   const references = createRecordTable<string[]>(storage, 'case-references');
+  let userCases: (Case | CaseSummary)[] | undefined;
 
   function putCase(caseRecord: Case | CaseSummary): void {
+    userCases = undefined;
     cases.set(
       caseRecord.id,
       isFullCase(caseRecord) ? caseRecord : { ...cases.get(caseRecord.id), ...caseRecord },
@@ -43,6 +47,7 @@ export function createCaseCache(storage: KeyValueStorage): CaseCache {
   }
 
   function markUnlisted(caseId: string): void {
+    userCases = undefined;
     const cachedCase = cases.get(caseId);
     if (cachedCase) cases.set(caseId, { ...cachedCase, status: 'unpublished' });
   }
@@ -52,6 +57,7 @@ export function createCaseCache(storage: KeyValueStorage): CaseCache {
   }
 
   function setReferences(owner: string, caseIds: string[]): void {
+    userCases = undefined;
     const keptIds = new Set(caseIds);
     const releasedIds = getReferences(owner).filter((id) => !keptIds.has(id));
     if (keptIds.size > 0) references.set(owner, [...keptIds]);
@@ -72,8 +78,9 @@ export function createCaseCache(storage: KeyValueStorage): CaseCache {
     return references.getIds().filter((owner) => owner.startsWith(USER_KEY_PREFIX));
   }
 
-  function getUserCaseIds(): string[] {
-    return [...new Set(getUserOwners().flatMap(getReferences))];
+  function getUserCases(): (Case | CaseSummary)[] {
+    userCases ??= uniq(getUserOwners().flatMap(getReferences)).flatMap((id) => cases.get(id) ?? []);
+    return userCases;
   }
 
   function releaseUserReferences(): void {
@@ -87,7 +94,7 @@ export function createCaseCache(storage: KeyValueStorage): CaseCache {
     recordView,
     getReferences,
     setReferences,
-    getUserCaseIds,
+    getUserCases,
     releaseUserReferences,
   };
 }
