@@ -128,6 +128,15 @@ describe('startDownload', () => {
     expect([...device.dependencies.tileStore.downloadIds]).toEqual([]);
   });
 
+  it('unlists a viewed case that was unpublished before the download', async () => {
+    await viewCase();
+    await unpublishCases();
+
+    await createTestDownload(runtime);
+
+    expect(getOfflineTitles()).toEqual([]);
+  });
+
   it('replaces an earlier download of the same trip only', async () => {
     await createTestDownload(runtime, { tripId: 'trip-1', name: 'Old route' });
     await createTestDownload(runtime, { tripId: 'trip-2', name: 'Other trip' });

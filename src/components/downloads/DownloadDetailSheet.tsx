@@ -6,7 +6,7 @@ import type { Download } from '@/models/download';
 import { formatTimeAgo } from '@/utils/format';
 
 import { RowGroup } from '../common/Card';
-import { Dialog } from '../common/Dialog';
+import { DestructiveDialog } from '../common/DestructiveDialog';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
 import { DownloadContents } from './DownloadContents';
@@ -27,18 +27,14 @@ export function DownloadDetailSheet({ download, onClose }: DownloadDetailSheetPr
     onClose();
   }
 
-  function handleDelete(): void {
-    deleteDownload.mutate(download.id);
-    onClose();
-  }
-
   if (isConfirmingDelete) {
     return (
-      <Dialog
+      <DestructiveDialog
         title="Delete this download?"
         message={`“${download.name}” will need a connection again. Your saved cases and trips stay.`}
-        confirmButton={{ variant: 'destructive', label: 'Delete download', onPress: handleDelete }}
-        onCancel={onClose}
+        confirmLabel="Delete download"
+        onConfirm={() => deleteDownload.mutate(download.id)}
+        onClose={onClose}
       />
     );
   }
@@ -50,7 +46,9 @@ export function DownloadDetailSheet({ download, onClose }: DownloadDetailSheetPr
           kind="action"
           icon="refresh"
           title="Refresh"
-          subtitle={isOnline ? `Updated ${formatTimeAgo(download.updatedAt)}` : 'Needs a connection'}
+          subtitle={
+            isOnline ? `Updated ${formatTimeAgo(download.updatedAt)}` : 'Needs a connection'
+          }
           isDisabled={!isOnline}
           onPress={handleRefresh}
         />

@@ -6,11 +6,12 @@ import type { Download, DownloadJobsState, DownloadPlan, DownloadsState } from '
 import { estimateDownload } from '../api/downloads';
 import { isTransientError } from '../api/errors';
 import { createDownloadRepository } from './downloadRepository';
+import type { DownloadStorage } from './downloadStorage';
 import { createJobRunner } from './jobRunner';
 import { transferDownload, type TransferContext } from './transfer';
 
 /** An edit can leave the estimate unchanged, so a copy older than this is refreshed regardless. */
-export const MAX_DOWNLOAD_AGE_MS = 24 * 60 * 60_000;
+const MAX_DOWNLOAD_AGE_MS = 24 * 60 * 60_000;
 
 export interface DownloadManager {
   /** Replaces an earlier download of the same trip. Resolves with undefined when canceled. */
@@ -26,6 +27,7 @@ export interface DownloadManager {
 }
 
 interface DownloadManagerOptions extends Omit<TransferContext, 'repository'> {
+  downloadStorage: DownloadStorage;
   store: StoreApi<DownloadsState>;
   jobsStore: StoreApi<DownloadJobsState>;
   onRefreshed: () => void;

@@ -1,8 +1,10 @@
-import { difference, intersection } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array';
 
 import type { AppDependencies } from '@/models/dependencies';
 import type { Download, DownloadContent, DownloadPlan, TransferOptions } from '@/models/download';
 import { throwIfAborted } from '@/utils/abort';
+import { containsPoint } from '@/utils/boundingBox';
+import { getCaseStatus } from '@/utils/case';
 import { getAreaName } from '@/utils/download';
 
 import { getCase } from '../api/cases';
@@ -10,7 +12,6 @@ import type { ApiClient } from '../api/client';
 import { getDownloadContent } from '../api/downloads';
 import { hasStatus } from '../api/errors';
 import type { CaseCache } from '../storage/caseCache';
-import type { DownloadStorage } from './downloadStorage';
 import type { DownloadRepository } from './downloadRepository';
 import { prefetchThumbnails } from './thumbnails';
 
@@ -23,7 +24,6 @@ export interface TransferContext extends Pick<
 > {
   api: ApiClient;
   caseCache: CaseCache;
-  downloadStorage: DownloadStorage;
   repository: DownloadRepository;
 }
 
@@ -54,22 +54,24 @@ async function tryDownloadTiles(
   }
 }
 
-/** A case that left the download was unpublished or moved. The user's own copy must show which. */
-async function updateRemovedUserCases(
-  { api, caseCache, downloadStorage }: TransferContext,
-  downloadId: string,
+/** A case of the user's that is missing from its area was unpublished or moved. Finds out which. */
+async function updateMissingUserCases(
+  { api, caseCache }: TransferContext,
+  { boxes }: DownloadPlan,
   { cases }: DownloadContent,
   signal: AbortSignal,
 ): Promise<void> {
-  const currentIds = cases.map(({ id }) => id);
-  const removedIds = difference(downloadStorage.getCaseIds(downloadId), currentIds);
-  const userCaseIds = caseCache.getUserCases().map(({ id }) => id);
-  for (const caseId of intersection(removedIds, userCaseIds)) {
+  const missingCases = differenceBy(caseCache.getUserCases(), cases, ({ id }) => id)
+    .filter((userCase) => getCaseStatus(userCase) === 'approved')
+    .filter((userCase) => boxes.some((bbox) => containsPoint(bbox, userCase)));
+  for (const { id } of missingCases) {
     try {
-      caseCache.putCase(await getCase(api, caseId, signal));
+      const currentCase = await getCase(api, id, signal);
+      // A sign-out during the request may have released the case.
+      if (caseCache.getCase(id)) caseCache.putCase(currentCase);
     } catch (error) {
       if (!hasStatus(error, 404)) throw error;
-      caseCache.markUnlisted(caseId);
+      caseCache.markUnlisted(id);
     }
   }
 }
@@ -82,7 +84,7 @@ export async function transferDownload(
   transfer: TransferOptions,
 ): Promise<Download> {
   const content = await getDownloadContent(context.api, plan.boxes, transfer.signal);
-  await updateRemovedUserCases(context, plan.id, content, transfer.signal);
+  await updateMissingUserCases(context, plan, content, transfer.signal);
   transfer.onProgress(CONTENT_END_PROGRESS);
 
   const thumbnailTransfer = scaleProgress(transfer, CONTENT_END_PROGRESS, THUMBNAILS_END_PROGRESS);
