@@ -54,6 +54,16 @@ describe('Submit Case', () => {
     expect(await screen.findByText(/must be within 1.2 miles/)).toBeOnTheScreen();
   });
 
+  it('moves the crosshair to a tapped point and zooms in', async () => {
+    await renderSignedInApp();
+    await startSubmission('The Grassman');
+    const map = await findPickerMap();
+
+    map.pressBackground({ lat: 38.85, lng: -82.14 });
+
+    expect(map.getCamera()).toEqual({ lat: 38.85, lng: -82.14, zoom: 15 });
+  });
+
   it('places both points without a map', async () => {
     await renderApp({ user: await server.createUser(), mapboxToken: '' });
     await startSubmission('The Grassman');

@@ -26,12 +26,12 @@ export const REPORT_REASONS = Object.keys(REPORT_REASON_DETAILS) as CaseReportRe
 export const QUEUE_DETAILS: Record<QueueId, { title: string; subtitle: string; icon: IconName }> = {
   submissions: {
     title: 'Submissions',
-    subtitle: 'New cases to review',
+    subtitle: 'Approve or reject',
     icon: 'file-tray-full-outline',
   },
   reportedCases: {
     title: 'Reported cases',
-    subtitle: 'Access and safety first',
+    subtitle: 'Fix or unpublish',
     icon: 'warning-outline',
   },
   reportedComments: {

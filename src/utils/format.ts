@@ -35,7 +35,9 @@ export function formatDate(isoTime: string): string {
 
 export function formatTimeAgo(isoTime: string): string {
   // The difference is negative when the phone's clock is behind the server's.
-  if (differenceInMinutes(Date.now(), isoTime) < 1) return 'just now';
+  const elapsedMin = differenceInMinutes(Date.now(), isoTime);
+  if (elapsedMin < 1) return 'just now';
+  if (elapsedMin < 60) return `${elapsedMin} min ago`;
   return formatDistanceToNowStrict(isoTime, { addSuffix: true });
 }
 

@@ -14,6 +14,8 @@ import { countCharacters } from '@/utils/text';
 
 import { PostingNotice } from './PostingNotice';
 
+const MAX_VISIBLE_LINE_COUNT = 4;
+
 interface CommentComposerProps {
   caseId: string;
   onSent: () => void;
@@ -47,6 +49,7 @@ export function CommentComposer({ caseId, onSent }: CommentComposerProps): React
       <View style={styles.inputRow}>
         <TextInput
           multiline
+          numberOfLines={text === '' ? 1 : MAX_VISIBLE_LINE_COUNT}
           aria-label="Comment"
           placeholder="Add a comment"
           placeholderTextColor={colors.textSecondary}

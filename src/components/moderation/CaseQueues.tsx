@@ -94,7 +94,7 @@ export function UnpublishedCaseList(): ReactElement {
         <EmptyState
           scene="ghost_town"
           title="Nothing is unpublished"
-          message="A case that is taken off the map waits here, in case it can go back."
+          message="Cases taken off the map can be put back from here."
         />
       }
     />

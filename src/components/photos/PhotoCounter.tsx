@@ -18,7 +18,7 @@ export function PhotoCounter({ index, photoCount, style }: PhotoCounterProps): R
     <View style={[styles.counter, style]}>
       <Icon name="images" size={13} color="onFill" />
       <Text variant="captionLabel" color="onFill">
-        {index + 1} of {photoCount}
+        {photoCount === 1 ? '1 photo' : `${index + 1} of ${photoCount}`}
       </Text>
     </View>
   );

@@ -14,7 +14,7 @@ import type { FormPhoto } from '@/models/caseForm';
 
 import { CasePhoto } from './CasePhoto';
 
-export const PHOTO_TILE_SIZE = 104;
+const PHOTO_TILE_SIZE = 104;
 
 interface PhotoTileProps {
   photo: FormPhoto;

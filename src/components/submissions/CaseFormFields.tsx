@@ -38,7 +38,7 @@ export function CaseFormFields({
       contentContainerStyle={isSending && styles.locked}
       footer={
         <>
-          <PostingNotice offlineMessage="Sending needs a connection. You can keep writing." />
+          <PostingNotice offlineMessage="Sending needs a connection." />
           <Button label={sendLabel} isLoading={isSending} onPress={sendForm} />
         </>
       }
@@ -54,7 +54,7 @@ export function CaseFormFields({
         submitBehavior="blurAndSubmit"
         // An imported title can run to several lines.
         multiline={isModeratorForm}
-        contentStyle={styles.title}
+        contentStyle={isModeratorForm && styles.note}
       />
       <CategoryField control={control} />
       <CaseTextField
@@ -111,7 +111,6 @@ export function CaseFormFields({
 
 const styles = StyleSheet.create({
   locked: { pointerEvents: 'none' },
-  title: { minHeight: 56 },
   story: { minHeight: 148 },
   note: { minHeight: 84 },
 });

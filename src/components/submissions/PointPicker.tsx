@@ -62,7 +62,6 @@ export function PointPicker({
             accessibilityLabel="Map for placing the point"
             insets={insets}
             onStatusChange={setStatus}
-            onBackgroundPress={moveTo}
             {...mapProps}
             {...overlays}
           />

@@ -13,7 +13,7 @@ import { formatAccessDistance, formatCoordinates } from '@/utils/coordinates';
 
 const PIN_TEXT = {
   title: 'Where did it happen?',
-  hint: 'Move the map until the pin is on the spot.',
+  hint: 'Move the map to place the pin.',
   confirmLabel: 'Set pin',
 };
 const ACCESS_TEXT = {

@@ -13,10 +13,14 @@ const STREET_ZOOM = 15;
 export const NEIGHBORHOOD_ZOOM = 12;
 /** Farther out, the crosshair covers several blocks. */
 const MIN_PLACEMENT_ZOOM = 10;
+const TAP_ZOOM_STEP = 3;
 const VIEWPORT_DEBOUNCE_MS = 80;
 
 interface PickerCamera {
-  mapProps: Pick<MapViewProps, 'ref' | 'initialCamera' | 'onViewportChange' | 'userPosition'>;
+  mapProps: Pick<
+    MapViewProps,
+    'ref' | 'initialCamera' | 'onViewportChange' | 'onBackgroundPress' | 'userPosition'
+  >;
   /** The point under the crosshair once the map rests, or null while it is zoomed out too far. */
   restingPoint: Coordinates | null;
   /** The same at this instant, also while the map is moving. */
@@ -40,11 +44,22 @@ export function usePickerCamera(
   const { origin } = useOrigin();
   const center = initialPoint ?? (origin.status === 'known' ? origin.coordinates : undefined);
 
+  function moveTo(target: Coordinates, zoom: number = STREET_ZOOM): void {
+    mapRef.current?.moveCamera({ center: target, zoom });
+  }
+
+  /** Lets one thumb reach street level without a pinch. */
+  function zoomInAt(target: Coordinates): void {
+    const zoom = viewportRef.current?.zoom ?? initialZoom;
+    moveTo(target, Math.max(zoom, Math.min(zoom + TAP_ZOOM_STEP, STREET_ZOOM)));
+  }
+
   return {
     mapProps: {
       ref: mapRef,
       initialCamera: center ? { center, zoom: initialZoom } : CONTIGUOUS_US,
       userPosition,
+      onBackgroundPress: zoomInAt,
       onViewportChange: (viewport) => {
         viewportRef.current = viewport;
         setRestingPoint(toPlacedPoint(viewport));
@@ -52,6 +67,6 @@ export function usePickerCamera(
     },
     restingPoint,
     getCurrentPoint: () => toPlacedPoint(viewportRef.current),
-    moveTo: (target, zoom = STREET_ZOOM) => mapRef.current?.moveCamera({ center: target, zoom }),
+    moveTo,
   };
 }
