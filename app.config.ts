@@ -52,7 +52,8 @@ const config: ExpoConfig = {
           'Lorepike uses your location to show strange places near you and to check that you are there when you mark one Found.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, and App Store Connect rejects the build without this.
+        motionUsagePermission: 'Lorepike does not read your motion or fitness activity.',
       },
     ],
     [

@@ -23,6 +23,8 @@ const IOS_USAGE_KEYS = [
   // expo-dev-client adds this key, with a build phase that removes it from a release.
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  // Never requested. app.config.ts says why the key is required.
+  'NSMotionUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
