@@ -22,7 +22,6 @@ import { createAppRuntime } from '@/runtime/appRuntime';
 const FONT_ASSETS = {
   [fonts.serif]: require('../assets/fonts/Fraunces-SemiBold.ttf'),
   [fonts.regular]: require('../assets/fonts/Inter-Regular.ttf'),
-  [fonts.medium]: require('../assets/fonts/Inter-Medium.ttf'),
   [fonts.semiBold]: require('../assets/fonts/Inter-SemiBold.ttf'),
   ...Ionicons.font,
   ...MaterialCommunityIcons.font,

@@ -19,7 +19,6 @@ export const MIN_TOUCH_SIZE = 44;
 export const fonts = {
   serif: 'Fraunces-SemiBold',
   regular: 'Inter-Regular',
-  medium: 'Inter-Medium',
   semiBold: 'Inter-SemiBold',
 } as const;
 

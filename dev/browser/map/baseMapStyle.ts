@@ -91,7 +91,7 @@ function createLabelLayers({ colors }: Theme): LayerSpecification[] {
       maxzoom: 6.5,
       layout: {
         'text-field': ['get', 'name'],
-        'text-font': [fonts.medium],
+        'text-font': [fonts.regular],
         'text-size': 9,
         'text-transform': 'uppercase',
         'text-letter-spacing': 0.12,
