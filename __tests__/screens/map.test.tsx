@@ -182,6 +182,15 @@ describe('locate button', () => {
     await waitFor(() => expect(map.getCamera()).toMatchObject(SALEM));
   });
 
+  it('moves the camera to the known position while it waits for a fix', async () => {
+    const { map } = await openMap([], { hasPositionFix: false, lastKnownPosition: SALEM });
+    await waitFor(() => expect(map.getUserPosition()).toMatchObject(SALEM));
+
+    await pressButton('Show my location');
+
+    await waitFor(() => expect(map.getCamera()).toEqual({ ...SALEM, zoom: 9.5 }));
+  });
+
   it('offers Open Settings when permission is denied', async () => {
     await openMap([], { permission: 'denied' });
     await pressButton('Show my location');

@@ -38,11 +38,15 @@ export function useLocateUser(onLocated: (target: CameraTarget) => void): {
   const { showToast } = useToast();
   const isGranted = isPermissionGranted(useLocationPermission());
   const enableLocationAction = useEnableLocationAction();
-  const { refetch } = usePosition();
+  const { data: knownPosition, refetch } = usePosition();
 
   const locate = useMutation({
-    mutationFn: () => refetch({ throwOnError: true }),
-    onSuccess: ({ data: center }) => center && onLocated({ center, zoom: TOWN_ZOOM }),
+    mutationFn: async () => {
+      // A GPS fix takes seconds, so the camera goes to the known position first.
+      if (knownPosition) onLocated({ center: knownPosition, zoom: TOWN_ZOOM });
+      const { data: center } = await refetch({ throwOnError: true });
+      if (center && center !== knownPosition) onLocated({ center, zoom: TOWN_ZOOM });
+    },
   });
 
   function locateUser(): void {

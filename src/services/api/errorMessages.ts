@@ -9,7 +9,8 @@ import { ApiError, NetworkError } from './errors';
 
 const GENERIC_ERROR_MESSAGE = 'Something went wrong. Please try again.';
 const NETWORK_ERROR_MESSAGE = 'Can’t reach Lorepike. Check your connection.';
-export const LOCATION_ERROR_MESSAGE = 'Couldn’t find your position. Try again under open sky.';
+export const LOCATION_ERROR_MESSAGE =
+  'Couldn’t find your position. Check that your phone’s location is on, and try again under open sky.';
 
 /** A code that is not listed gets the generic message. */
 export const ERROR_MESSAGES = {

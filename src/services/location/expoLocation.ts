@@ -3,10 +3,16 @@ import * as Location from 'expo-location';
 import type { LocationProvider } from '@/models/dependencies';
 import type { LocationPermission, Position } from '@/models/geo';
 
+const POSITION_OPTIONS: Location.LocationOptions = {
+  // Balanced accuracy relies on Wi-Fi and cell towers, which remote cases lack. High uses GPS.
+  accuracy: Location.Accuracy.High,
+  // Closing Android's dialog foregrounds the app, which reads the position and would reopen it.
+  mayShowUserSettingsDialog: false,
+};
+
 function toPermission(response: Location.LocationPermissionResponse): LocationPermission {
-  if (!response.granted) {
-    return response.status === Location.PermissionStatus.UNDETERMINED ? 'undetermined' : 'denied';
-  }
+  // Android shows its prompt again after a first refusal.
+  if (!response.granted) return response.canAskAgain ? 'undetermined' : 'denied';
   const isApproximate =
     response.ios?.accuracy === 'reduced' || response.android?.accuracy === 'coarse';
   return isApproximate ? 'approximate' : 'precise';
@@ -28,7 +34,6 @@ export const expoLocation: LocationProvider = {
     const location = await Location.getLastKnownPositionAsync();
     return location && toPosition(location);
   },
-  // Balanced accuracy relies on Wi-Fi and cell towers, which remote cases lack. High uses GPS.
   getCurrentPosition: async () =>
-    toPosition(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
+    toPosition(await Location.getCurrentPositionAsync(POSITION_OPTIONS)),
 };
