@@ -1,5 +1,6 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import * as Location from 'expo-location';
+import * as SecureStore from 'expo-secure-store';
 
 import { createPhoneDependencies } from '@/createPhoneDependencies';
 
@@ -12,7 +13,7 @@ jest.mock('expo-location', () => ({
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {
-    getItem: (key: string) => items.get(key) ?? null,
+    getItem: jest.fn((key: string) => items.get(key) ?? null),
     setItem: (key: string, value: string) => items.set(key, value),
     deleteItemAsync: async (key: string) => items.delete(key),
   };
@@ -24,8 +25,9 @@ describe('location', () => {
   const { location } = createPhoneDependencies(API_URL);
 
   it.each([
-    [{ granted: false, status: 'undetermined' }, 'undetermined'],
-    [{ granted: false, status: 'denied' }, 'denied'],
+    [{ granted: false, status: 'undetermined', canAskAgain: true }, 'undetermined'],
+    [{ granted: false, status: 'denied', canAskAgain: true }, 'undetermined'],
+    [{ granted: false, status: 'denied', canAskAgain: false }, 'denied'],
     [{ granted: true, ios: { accuracy: 'reduced' } }, 'approximate'],
     [{ granted: true, ios: { accuracy: 'full' } }, 'precise'],
     [{ granted: true, android: { accuracy: 'coarse' } }, 'approximate'],
@@ -53,6 +55,18 @@ describe('location', () => {
       accuracyM,
       timestampMs: 1000,
     });
+  });
+
+  it('reads the position without Android’s location settings dialog', async () => {
+    jest
+      .mocked(Location.getCurrentPositionAsync)
+      .mockResolvedValue({ coords: {} } as Location.LocationObject);
+
+    await location.getCurrentPosition();
+
+    expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ mayShowUserSettingsDialog: false }),
+    );
   });
 });
 
@@ -84,6 +98,14 @@ describe('tokenStore', () => {
     tokenStore.setToken('token-1');
 
     expect(tokenStore.getToken()).toBe('token-1');
+  });
+
+  it('returns null when SecureStore cannot decrypt the token', () => {
+    jest.mocked(SecureStore.getItem).mockImplementationOnce(() => {
+      throw new Error('Could not decrypt the value for key sessionToken');
+    });
+
+    expect(tokenStore.getToken()).toBeNull();
   });
 
   it('returns null after deletion', async () => {
