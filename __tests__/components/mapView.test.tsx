@@ -1,10 +1,13 @@
-import { MapView } from '@rnmapbox/maps';
+import { MapView, ShapeSource } from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createMapboxView } from '@/components/mapView/createMapboxView';
+import { darkTheme, lightTheme, type Theme } from '@/constants/theme';
+import { ThemeContext } from '@/hooks/common/useTheme';
 import type { CameraTarget, MapPin, MapViewHandle, MapViewProps } from '@/models/map';
 
 import { findMap } from '../support/testMap';
@@ -39,12 +42,17 @@ function renderMap(props: Partial<MapViewProps> = {}, accessToken = 'pk.test') {
     initialCamera: { center: POINT_PLEASANT, zoom: 8 },
     ...handlers,
   };
-  render(<MapboxView {...baseProps} {...props} />);
+  const createElement = (currentProps: Partial<MapViewProps>, theme = lightTheme) => (
+    <ThemeContext value={theme}>
+      <MapboxView {...baseProps} {...currentProps} />
+    </ThemeContext>
+  );
+  render(createElement(props));
   return {
     ...handlers,
     moveCamera: (target: CameraTarget) => act(() => ref.current?.moveCamera(target)),
-    setProps: (nextProps: Partial<MapViewProps>) =>
-      screen.rerender(<MapboxView {...baseProps} {...nextProps} />),
+    setProps: (nextProps: Partial<MapViewProps>) => screen.rerender(createElement(nextProps)),
+    setTheme: (theme: Theme) => screen.rerender(createElement(props, theme)),
   };
 }
 
@@ -71,15 +79,47 @@ describe('mounting', () => {
     expect(screen.UNSAFE_queryByType(MapView)).toBeNull();
   });
 
-  it('keeps the logo and attribution above the bottom inset', async () => {
+  it('keeps the logo and attribution above the bottom inset, less the safe area on iOS', async () => {
+    jest.mocked(useSafeAreaInsets).mockReturnValue({ top: 47, bottom: 34, left: 0, right: 0 });
+    const expectedBottom = Platform.select({ ios: 174, android: 208 });
     renderMap({ insets: { top: 47, bottom: 200 } });
 
     await findMap();
 
     expect(screen.UNSAFE_getByType(MapView).props).toMatchObject({
-      logoPosition: { bottom: 208 },
-      attributionPosition: { bottom: 208 },
+      logoPosition: { bottom: expectedBottom },
+      attributionPosition: { bottom: expectedBottom },
     });
+  });
+});
+
+describe('projection', () => {
+  const LOADING_PROJECTION = Platform.select({ ios: undefined, android: 'mercator' });
+  const getProjection = () => screen.UNSAFE_getByType(MapView).props.projection;
+
+  it('is unset on iOS until the style has loaded', async () => {
+    renderMap();
+
+    await findMap({ isLoaded: false });
+
+    expect(getProjection()).toBe(LOADING_PROJECTION);
+  });
+
+  it('is mercator once the style has loaded', async () => {
+    renderMap();
+
+    await findMap();
+
+    expect(getProjection()).toBe('mercator');
+  });
+
+  it('is unset again on iOS while the dark style loads', async () => {
+    const { setTheme } = renderMap();
+    await findMap();
+
+    setTheme(darkTheme);
+
+    expect(getProjection()).toBe(LOADING_PROJECTION);
   });
 });
 
@@ -232,6 +272,18 @@ describe('features', () => {
 });
 
 describe('presses', () => {
+  it('sets the hitbox in points on iOS and in pixels on Android', async () => {
+    const expectedSize = Platform.select({ ios: 14, android: 28 });
+    renderMap();
+
+    await findMap();
+
+    const source = screen
+      .UNSAFE_getAllByType(ShapeSource)
+      .find(({ props }) => props.id === 'markers');
+    expect(source?.props.hitbox).toEqual({ width: expectedSize, height: expectedSize });
+  });
+
   it('reports the case id of a pin', async () => {
     const { onPinPress } = renderMap({ pins: [PIN] });
 

@@ -1,6 +1,7 @@
 import { BackgroundLayer, FillLayer, Images, LineLayer, MapView } from '@rnmapbox/maps';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAP_STYLE_URLS } from '@/constants/map';
 import { spacing } from '@/constants/theme';
@@ -12,21 +13,31 @@ import { toCoordinates } from './mapFeatures';
 import { MAP_IMAGES } from './mapImages';
 import type { MapRendererProps } from './types';
 import { useMapboxEvents } from './useMapboxEvents';
+import { useMercatorProjection } from './useMercatorProjection';
 
 const LOGO_WIDTH = 88;
+
+/** Mapbox measures ornament margins from the safe area on iOS, and from the edge on Android. */
+function useOrnamentBottom(bottomInset: number): number {
+  const safeArea = useSafeAreaInsets();
+  const nativeInset = Platform.OS === 'ios' ? safeArea.bottom : 0;
+  return Math.max(bottomInset - nativeInset, 0) + spacing.sm;
+}
 
 export function MapboxRenderer(props: MapRendererProps): ReactElement {
   const { camera, sources, bottomInset, isInteractive, onPress } = props;
   const { colors, isDark } = useTheme();
-  const events = useMapboxEvents(props);
-  const ornamentBottom = bottomInset + spacing.sm;
+  const styleUrl = isDark ? MAP_STYLE_URLS.dark : MAP_STYLE_URLS.light;
+  const { projection, handleStyleLoad } = useMercatorProjection(styleUrl);
+  const events = useMapboxEvents(props, handleStyleLoad);
+  const ornamentBottom = useOrnamentBottom(bottomInset);
 
   return (
     <MapView
       style={StyleSheet.absoluteFill}
-      styleURL={isDark ? MAP_STYLE_URLS.dark : MAP_STYLE_URLS.light}
+      styleURL={styleUrl}
       // utils/mapCamera assumes these three.
-      projection="mercator"
+      projection={projection}
       rotateEnabled={false}
       pitchEnabled={false}
       scrollEnabled={isInteractive}

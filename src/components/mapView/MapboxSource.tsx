@@ -1,8 +1,13 @@
 import { CircleLayer, FillLayer, LineLayer, ShapeSource, SymbolLayer } from '@rnmapbox/maps';
 import type { ReactElement } from 'react';
+import { PixelRatio, Platform } from 'react-native';
 
 import { PRESS_BOX_SIZE } from './mapPress';
 import type { MapLayer, MapRendererProps, MapSource } from './types';
+
+/** `hitbox` is in pixels on Android and in points on iOS. */
+const HITBOX_SIZE =
+  Platform.OS === 'android' ? PixelRatio.getPixelSizeForLayoutSize(PRESS_BOX_SIZE) : PRESS_BOX_SIZE;
 
 interface MapboxSourceProps {
   source: MapSource;
@@ -37,7 +42,7 @@ export function MapboxSource({ source, onPress }: MapboxSourceProps): ReactEleme
         maxZoomLevel: clustering.maxZoom + 1,
       })}
       {...(isPressable && {
-        hitbox: { width: PRESS_BOX_SIZE, height: PRESS_BOX_SIZE },
+        hitbox: { width: HITBOX_SIZE, height: HITBOX_SIZE },
         onPress: ({ coordinates, features: pressedFeatures }) =>
           onPress({ lat: coordinates.latitude, lng: coordinates.longitude }, pressedFeatures),
       })}

@@ -15,10 +15,10 @@ interface MapboxEvents {
  * Mapbox reports each failed request but no recovery. The map counts as ready whenever it becomes
  * idle with no failure since the style loaded or the camera last moved.
  */
-export function useMapboxEvents({
-  onCameraChange,
-  onStatusChange,
-}: MapRendererProps): MapboxEvents {
+export function useMapboxEvents(
+  { onCameraChange, onStatusChange }: MapRendererProps,
+  onStyleLoad: () => void,
+): MapboxEvents {
   const hasStyleRef = useRef(false);
   const hasFailureRef = useRef(false);
 
@@ -26,6 +26,7 @@ export function useMapboxEvents({
     onDidFinishLoadingStyle: () => {
       hasStyleRef.current = true;
       hasFailureRef.current = false;
+      onStyleLoad();
     },
     onMapLoadingError: () => {
       hasFailureRef.current = true;
