@@ -33,6 +33,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** From iOS 26 a sideways drag anywhere goes back by default, also on a map, slider or form. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   const onboardingStep = useStore(useStores().preferences, (state) => state.onboardingStep);
   useDeferredCaseLink(onboardingStep === 'done');
@@ -54,12 +57,12 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Moderation" component={ModerationScreen} />
           <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
           <Stack.Screen name="CaseReview" component={CaseReviewScreen} />
-          <Stack.Screen name="TripDetail" component={TripDetailScreen} />
+          <Stack.Screen name="TripDetail" component={TripDetailScreen} options={EDGE_SWIPE_ONLY} />
           <Stack.Screen name="Achievements" component={AchievementsScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Downloads" component={DownloadsScreen} />
           {/* Not `presentation: 'modal'`: on iOS that would cover toasts and dialogs. */}
-          <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+          <Stack.Group screenOptions={{ animation: 'slide_from_bottom', ...EDGE_SWIPE_ONLY }}>
             <Stack.Screen name="SubmitCase" component={SubmitCaseScreen} />
             <Stack.Screen name="EditSubmission" component={EditSubmissionScreen} />
             <Stack.Screen name="EditCase" component={EditCaseScreen} />
