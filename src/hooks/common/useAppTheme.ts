@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { useEffect } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 
 import { darkTheme, lightTheme, type Theme } from '@/constants/theme';
@@ -9,5 +10,11 @@ import { useStores } from './useRuntime';
 export function useAppTheme(): Theme {
   const systemScheme = useColorScheme();
   const appearance = useStore(useStores().preferences, (state) => state.appearance);
+
+  // Native views, such as the share sheet and scroll indicators, follow the window's appearance.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
+
   return (appearance === 'system' ? systemScheme : appearance) === 'dark' ? darkTheme : lightTheme;
 }
