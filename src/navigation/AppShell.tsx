@@ -7,6 +7,7 @@ import { AchievementCelebration } from '@/components/achievements/AchievementCel
 import { BackgroundSync } from '@/components/app/BackgroundSync';
 import { OfflineFrame } from '@/components/app/OfflineFrame';
 import { ToastHost } from '@/components/app/ToastHost';
+import { AccessibilityLayer } from '@/components/common/AccessibilityLayer';
 import { createNavigationTheme } from '@/constants/libraryThemes';
 import { useStores } from '@/hooks/common/useRuntime';
 import { useTheme } from '@/hooks/common/useTheme';
@@ -29,7 +30,9 @@ export function AppShell(): ReactElement {
     <NavigationContainer theme={navigationTheme} linking={{ ...LINKING, enabled: isOnboarded }}>
       <OfflineFrame>
         <Portal.Host>
-          <RootNavigator />
+          <AccessibilityLayer>
+            <RootNavigator />
+          </AccessibilityLayer>
           <AchievementCelebration />
         </Portal.Host>
         <ToastHost />

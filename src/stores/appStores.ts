@@ -14,6 +14,7 @@ import { createDraftStore, type DraftState } from './draftStore';
 import { createDownloadJobsStore, createDownloadsStore } from './downloadStores';
 import { createFilterStore } from './filterStore';
 import { createLibraryStore } from './libraryStore';
+import { createModalStore, type ModalState } from './modalStore';
 import { createPreferencesStore, type PreferencesState } from './preferencesStore';
 import { createSessionStore, type SessionState } from './sessionStore';
 import { createToastStore, type ToastState } from './toastStore';
@@ -29,6 +30,7 @@ export interface AppStores {
   downloads: StoreApi<DownloadsState>;
   filter: StoreApi<CaseFilter>;
   library: StoreApi<LibraryState>;
+  modals: StoreApi<ModalState>;
   preferences: StoreApi<PreferencesState>;
   session: StoreApi<SessionState>;
   toast: StoreApi<ToastState>;
@@ -46,6 +48,7 @@ export function createAppStores(storage: KeyValueStorage, caseCache: CaseCache):
     downloads: createDownloadsStore(storage),
     filter: createFilterStore(),
     library: createLibraryStore(storage, caseCache),
+    modals: createModalStore(),
     preferences: createPreferencesStore(storage),
     session: createSessionStore(storage),
     toast: createToastStore(),

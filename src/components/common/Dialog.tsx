@@ -1,12 +1,13 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { Dialog as PaperDialog } from 'react-native-paper';
 
 import { radii, spacing, type Theme } from '@/constants/theme';
 import { useStyles } from '@/hooks/common/useTheme';
 
 import { Button, type ButtonProps } from './Button';
+import { ModalPortal } from './ModalPortal';
 import { Text } from './Text';
 
 interface DialogProps extends PropsWithChildren {
@@ -28,7 +29,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useStyles(createStyles);
   return (
-    <Portal>
+    <ModalPortal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
         <View style={styles.visibleArea}>
           <PaperDialog visible onDismiss={onCancel} style={styles.dialog}>
@@ -46,7 +47,7 @@ export function Dialog({
           </PaperDialog>
         </View>
       </KeyboardAvoidingView>
-    </Portal>
+    </ModalPortal>
   );
 }
 

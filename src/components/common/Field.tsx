@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/common/useScreenReader';
+
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -17,12 +19,13 @@ export function Field({
   errorMessage,
   children,
 }: PropsWithChildren<FieldProps>): ReactElement {
+  useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       <Text variant="smallLabel">{label}</Text>
       {children}
       {errorMessage !== undefined && (
-        <Text role="alert" aria-live="polite" variant="small" color="error">
+        <Text role="alert" variant="small" color="error">
           {errorMessage}
         </Text>
       )}

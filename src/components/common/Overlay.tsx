@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Portal } from 'react-native-paper';
 import Animated, { FadeOut } from 'react-native-reanimated';
 
 import { useBackHandler } from '@/hooks/common/useBackHandler';
+
+import { ModalPortal } from './ModalPortal';
 
 const FADE_DURATION_MS = 160;
 
@@ -16,15 +17,14 @@ interface OverlayProps extends PropsWithChildren {
 export function Overlay({ onClose, children }: OverlayProps): ReactElement {
   useBackHandler(onClose);
   return (
-    <Portal>
+    <ModalPortal>
       <Animated.View
-        accessibilityViewIsModal
         onAccessibilityEscape={onClose}
         exiting={FadeOut.duration(FADE_DURATION_MS)}
         style={StyleSheet.absoluteFill}
       >
         {children}
       </Animated.View>
-    </Portal>
+    </ModalPortal>
   );
 }
