@@ -1,4 +1,5 @@
 CREATE EXTENSION IF NOT EXISTS postgis;
+CREATE EXTENSION IF NOT EXISTS btree_gin;
 CREATE EXTENSION IF NOT EXISTS btree_gist;
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE EXTENSION IF NOT EXISTS unaccent;
@@ -21,11 +22,16 @@ RETURN ltrim(
     ' st ', ' saint '), ' ste ', ' sainte '), ' ft ', ' fort '), ' mt ', ' mount ')
 );
 
+-- Every prefix of every word. GIN skips through the rows of a common exact key, but reads all rows
+-- of a prefix key such as 'the:*'.
 CREATE FUNCTION get_search_words(input text) RETURNS tsvector
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-RETURN array_to_tsvector(string_to_array(normalize_search_text(input), ' '));
+RETURN array_to_tsvector(ARRAY(
+  SELECT left(word, generate_series(1, length(word)))
+  FROM string_to_table(normalize_search_text(input), ' ') AS word
+));
 
 -- Matches a get_search_words vector in which every word of input is the prefix of some word.
 CREATE FUNCTION get_word_prefix_query(input text) RETURNS tsquery
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-RETURN (replace(nullif(normalize_search_text(input), ''), ' ', ':* & ') || ':*')::tsquery;
+RETURN replace(nullif(normalize_search_text(input), ''), ' ', ' & ')::tsquery;

@@ -49,6 +49,7 @@ CREATE TABLE cases (
   point geography NOT NULL GENERATED ALWAYS AS (ST_Point(lng, lat, 4326)::geography) STORED,
   map_point geometry NOT NULL GENERATED ALWAYS AS (project_to_map(lng, lat)) STORED,
   geohash text NOT NULL GENERATED ALWAYS AS (ST_GeoHash(ST_Point(lng, lat, 4326), 6)) STORED,
+  state text GENERATED ALWAYS AS (substring(locality FROM ', ([A-Z]{2})$')) STORED,
   search_text text COLLATE "C" NOT NULL GENERATED ALWAYS AS (normalize_search_text(title)) STORED,
   search_words tsvector NOT NULL GENERATED ALWAYS AS (get_search_words(title)) STORED,
 
@@ -61,12 +62,16 @@ CREATE TABLE cases (
 -- With the filter columns in these indexes, a filter that few cases pass reads only their rows.
 CREATE INDEX cases_point_index ON cases USING gist (point, category, access_type)
   WHERE status = 'approved';
-CREATE INDEX cases_map_point_index ON cases USING gist (map_point, category, access_type)
+CREATE INDEX cases_map_point_index ON cases USING gist (map_point, category)
   WHERE status = 'approved';
+CREATE INDEX cases_map_point_any_time_index ON cases USING gist (map_point, category)
+  WHERE status = 'approved' AND access_type = 'any_time';
 CREATE STATISTICS cases_filter_statistics (mcv) ON category, access_type FROM cases;
 
 CREATE INDEX cases_search_prefix_index ON cases (search_text) WHERE status = 'approved';
-CREATE INDEX cases_search_words_index ON cases USING gin (search_words) WHERE status = 'approved';
+CREATE INDEX cases_search_state_index ON cases (state, search_text) WHERE status = 'approved';
+CREATE INDEX cases_search_words_index ON cases USING gin (search_words, state)
+  WHERE status = 'approved';
 CREATE INDEX cases_search_trigram_index ON cases USING gin (search_text gin_trgm_ops)
   WHERE status = 'approved';
 CREATE INDEX cases_author_id_index ON cases (author_id, created_at) WHERE author_id IS NOT NULL;

@@ -3,10 +3,13 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { createLogger } from '../common/logger.js';
 import { explainDatabaseError } from './errors.js';
+import { addStatementNames } from './preparedStatements.js';
 import type { DB } from './tables.js';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
+// A new connection has to load PostGIS and prepare its statements again.
+const IDLE_TIMEOUT_MS = 5 * 60 * 1000;
 
 /** The pool or a transaction: repository functions accept either. */
 export type Database = Kysely<DB>;
@@ -20,6 +23,7 @@ export function createPool(databaseUrl: string, logger: Logger, size: number = P
     connectionString: databaseUrl,
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
   });
   // An error event without a listener ends the process, and the pool listens only to idle clients.
@@ -32,7 +36,7 @@ export function createPool(databaseUrl: string, logger: Logger, size: number = P
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: addStatementNames(pool) }),
     plugins: [new CamelCasePlugin()],
   });
 }

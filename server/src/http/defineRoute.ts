@@ -1,5 +1,5 @@
 import type { Request, Response } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import { authorizeRequest, type Access, type UserFor } from './authentication.js';
 import { parseInput } from './validation.js';
@@ -66,6 +66,7 @@ export function defineRoute<Level extends Access, Params, Query, Body, Result = 
   definition: RouteDefinition<Level, Params, Query, Body, Result>,
 ): Route {
   const { handler, ...contract } = definition;
+  const responseSchema = contract.response && z.compile(contract.response);
 
   async function handleRequest(
     request: Request,
@@ -79,8 +80,8 @@ export function defineRoute<Level extends Access, Params, Query, Body, Result = 
 
     const result = await handler({ params, query, body, user, request, response }, dependencies);
 
-    if (contract.response) {
-      response.status(contract.status ?? 200).json(contract.response.parse(result));
+    if (responseSchema) {
+      response.status(contract.status ?? 200).json(responseSchema.parse(result));
     } else if (!contract.fileType) {
       response.status(204).end();
     }

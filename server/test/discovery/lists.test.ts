@@ -28,6 +28,35 @@ describe('GET /cases/nearby', () => {
     ]);
   });
 
+  it('lists the nearest case first although Web Mercator draws 60 others nearer', async () => {
+    const origin = { lat: 70, lng: -150 };
+    await createTestCases(db, [
+      ...Array(60).fill(offsetNorth(origin, -151_000)),
+      { title: 'North', ...offsetNorth(origin, 150_000) },
+    ]);
+
+    const titles = await getTitles('/cases/nearby?lat=70&lng=-150&radiusMi=100');
+
+    expect(titles[0]).toBe('North');
+  });
+
+  it.each([
+    { origin: 'lat=52&lng=179.99', lat: 52, lng: -179.99 },
+    { origin: 'lat=52&lng=-180', lat: 52, lng: 179.99 },
+    { origin: 'lat=89.95&lng=10', lat: 89.95, lng: -170 },
+    { origin: 'lat=-90&lng=0', lat: -90, lng: 120 },
+  ])('finds a case at $lat, $lng from $origin', async ({ origin, lat, lng }) => {
+    await createTestCases(db, [{ title: 'Across', lat, lng }]);
+
+    expect(await getTitles(`/cases/nearby?${origin}&radiusMi=10`)).toEqual(['Across']);
+  });
+
+  it.each([5e-324, 1e-12])('finds a case at the origin when radiusMi is %s', async (radiusMi) => {
+    await createTestCases(db, [{ title: 'Origin', lat: 0, lng: 0 }]);
+
+    expect(await getTitles(`/cases/nearby?lat=0&lng=0&radiusMi=${radiusMi}`)).toEqual(['Origin']);
+  });
+
   it('returns no nextCursor when only cases outside radiusMi remain', async () => {
     await createTestCases(db, [...Array(50).fill({}), offsetNorth(TEST_POINT, 20_000)]);
 

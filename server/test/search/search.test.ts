@@ -81,6 +81,15 @@ describe('cases in GET /places/search', () => {
     expect((await getResults('witch tennessee')).titles).toEqual(['Bell Witch Cave']);
   });
 
+  it('restricts a title prefix to the state that ends q', async () => {
+    await createTestCases(db, [
+      { title: 'Witch House', locality: 'Salem, MA' },
+      { title: 'Witch Rock', locality: '' },
+    ]);
+
+    expect((await getResults('witch ma')).titles).toEqual(['Witch House']);
+  });
+
   it('returns at most 8 cases', async () => {
     await createTestCases(db, Array(9).fill({ title: 'Crybaby Bridge' }));
 

@@ -6,11 +6,14 @@ import type { CaseFilter } from './discovery.schemas.js';
 
 const eb = expressionBuilder<DB, 'cases'>();
 
+// Status and access type are literals, so that a prepared statement can use the partial indexes.
+export const isApproved = eb('cases.status', '=', sql.lit('approved'));
+
 /** True for an approved case that passes the filter. */
 export function matchesCaseFilter({ categories, accessType }: CaseFilter): Expression<SqlBool> {
-  const conditions = [eb('cases.status', '=', 'approved')];
-  if (categories?.length) conditions.push(eb('cases.category', 'in', categories));
-  if (accessType) conditions.push(eb('cases.accessType', '=', accessType));
+  const conditions = [isApproved];
+  if (categories?.length) conditions.push(eb('cases.category', 'in', [...new Set(categories)]));
+  if (accessType) conditions.push(eb('cases.accessType', '=', sql.lit('any_time')));
   return eb.and(conditions);
 }
 

@@ -1,5 +1,5 @@
 import type { Database } from '../../db/database.js';
-import type { CaseCluster, MapMarkers, MapQuery } from './discovery.schemas.js';
+import type { CaseCluster, CaseFilter, MapMarkers, MapQuery } from './discovery.schemas.js';
 import {
   findCasesInBox,
   findOccupiedCells,
@@ -27,11 +27,20 @@ export async function getMapMarkers(
     const pins = await findCasesInBox(db, bbox, filter, limit + 1);
     if (pins.length <= limit) return { pins, clusters: [] };
   }
+  return getCellMarkers(db, cells, grid.level, filter);
+}
 
+/** Returns a pin for each cell with one case, and a cluster for each of the others. */
+export async function getCellMarkers(
+  db: Database,
+  cells: OccupiedCell[],
+  level: number,
+  filter: CaseFilter,
+): Promise<MapMarkers> {
   const singleCaseCells = cells.filter((cell) => cell.caseCount === 1);
   return {
-    pins: await findOneCasePerCell(db, singleCaseCells, grid.level, filter),
-    clusters: cells.filter((cell) => cell.caseCount > 1).map((cell) => toCluster(cell, grid.level)),
+    pins: await findOneCasePerCell(db, singleCaseCells, level, filter),
+    clusters: cells.filter((cell) => cell.caseCount > 1).map((cell) => toCluster(cell, level)),
   };
 }
 

@@ -10,10 +10,12 @@ import { createPage, type Page } from '../../common/pagination.js';
 import type { BoundingBox } from '../../common/schemas.js';
 import type { Database } from '../../db/database.js';
 import { toGeography } from '../../db/geography.js';
+import { executePrepared } from '../../db/preparedStatements.js';
 import type { DB } from '../../db/tables.js';
 import { CASE_SUMMARY_COLUMNS, toCaseSummary, type CaseSummaryRow } from '../cases/cases.mapper.js';
 import type { CaseSummary } from '../cases/cases.schemas.js';
 import { isInBoundingBox, matchesCaseFilter } from './caseConditions.js';
+import { getCircleBounds, getScaleRatio } from './circleBounds.js';
 import type {
   CaseFilter,
   DistanceCursor,
@@ -22,17 +24,45 @@ import type {
   NearbyQuery,
 } from './discovery.schemas.js';
 
-const PAGE_SIZE = 50;
+export const PAGE_SIZE = 50;
+const ROW_LIMIT = sql.lit(PAGE_SIZE + 1);
 
 type NearestRow = CaseSummaryRow & { distance: number };
-type NearestQuery = SelectQueryBuilder<DB, 'cases', NearestRow>;
+type IndexScan = SelectQueryBuilder<DB, 'cases', NearestRow>;
+type MergedScans = SelectQueryBuilder<DB & { nearest: NearestRow }, 'nearest', NearestRow>;
 
-/** Lists cases within `radiusMi`, by haversine distance to the case point. */
+/** What one nearest-first scan of the map index can cover. */
+interface ScanScope {
+  matchesFilter: Expression<SqlBool>;
+  isInBox: Expression<SqlBool>;
+  mapCenter: RawBuilder<string>;
+}
+
+/**
+ * Lists cases within `radiusMi`, by haversine distance to the case point. The geography index slows
+ * down as it grows, so the candidates come from the map index: a case of the page is at most
+ * `getScaleRatio` times as far on the map as the last case of a page in map order.
+ */
 export async function findNearbyCases(db: Database, query: NearbyQuery): Promise<Page<NearbyCase>> {
-  const scans = createIndexScans(db, sql`cases.point <-> ${toGeography(query)}`, query);
-  const rows = await mergeIndexScans(db, scans);
-  const rowsInRadius = rows.filter((row) => row.distance <= query.radiusMi * METERS_PER_MILE);
-  const { items, nextCursor } = createPage(rowsInRadius, PAGE_SIZE, toCursor);
+  const radiusM = query.radiusMi * METERS_PER_MILE;
+  const bbox = getCircleBounds(query, radiusM);
+  const distance = sql<number>`cases.point <-> ${toGeography(query)}`;
+  const scans = getScanScopes(bbox, query).map((scope) => {
+    const maxMapDistance = sql`(
+      SELECT max(map_distance) * ${getScaleRatio(bbox)} FROM (
+        SELECT map_point <-> ${scope.mapCenter} AS map_distance FROM cases
+        WHERE ${scope.matchesFilter} AND ${isAfterCursor(distance, query.cursor)}
+        ORDER BY map_distance LIMIT ${ROW_LIMIT}) AS page_in_map_order)`;
+    return createIndexScan(db, scope, distance, query.cursor).where(
+      sql<SqlBool>`ST_DWithin(map_point, ${scope.mapCenter}, ${maxMapDistance})`,
+    );
+  });
+  const rows = await executePrepared(db, mergeIndexScans(db, scans));
+  return toNearbyPage(rows.filter((row) => row.distance <= radiusM));
+}
+
+export function toNearbyPage(rows: NearestRow[]): Page<NearbyCase> {
+  const { items, nextCursor } = createPage(rows, PAGE_SIZE, toCursor);
   return {
     items: items.map((row) => ({ ...toCaseSummary(row), distanceM: row.distance })),
     nextCursor,
@@ -44,51 +74,62 @@ export async function findCasesInView(
   db: Database,
   query: InViewQuery,
 ): Promise<Page<CaseSummary>> {
-  const scans = splitAtAntimeridian(query.bbox).flatMap((part) => {
-    const distance = getDistanceFromCenter(query.bbox, part);
-    return createIndexScans(db, distance, query).map((scan) => scan.where(isInBoundingBox(part)));
-  });
-  const { items, nextCursor } = createPage(await mergeIndexScans(db, scans), PAGE_SIZE, toCursor);
+  // An id tie-break here would replace the nearest-first index scan with a sort of every match.
+  const scans = getScanScopes(query.bbox, query).map((scope) =>
+    createIndexScan(db, scope, sql`map_point <-> ${scope.mapCenter}`, query.cursor)
+      .orderBy('distance')
+      .fetch(PAGE_SIZE + 1, 'with ties'),
+  );
+  // Not prepared, because the best plan depends on the size of the box.
+  const rows = await mergeIndexScans(db, scans).execute();
+  const { items, nextCursor } = createPage(rows, PAGE_SIZE, toCursor);
   return { items: items.map(toCaseSummary), nextCursor };
 }
 
-// A radius filter or an id tie-break here would replace the nearest-neighbor index scan with a sort
-// of every match. Each category has its own scan, because an ordered GiST scan cannot apply IN.
-function createIndexScans(
-  db: Database,
-  distance: RawBuilder<number>,
-  { categories, accessType, cursor }: CaseFilter & { cursor?: DistanceCursor },
-): NearestQuery[] {
-  let scan = db
-    .selectFrom('cases')
-    .select([...CASE_SUMMARY_COLUMNS, distance.as('distance')])
-    .where(matchesCaseFilter({ accessType }))
-    .orderBy('distance')
-    .fetch(PAGE_SIZE + 1, 'with ties');
-  if (cursor) scan = scan.where(isAfterCursor(distance, cursor));
-  if (!categories?.length) return [scan];
-  return [...new Set(categories)].map((category) => scan.where('category', '=', category));
+// Each category has its own scan, because an ordered GiST scan cannot apply IN.
+function getScanScopes(bbox: BoundingBox, { categories, accessType }: CaseFilter): ScanScope[] {
+  const filters: CaseFilter[] = categories?.length
+    ? [...new Set(categories)].map((category) => ({ categories: [category], accessType }))
+    : [{ accessType }];
+  return splitAtAntimeridian(bbox).flatMap((part) =>
+    filters.map((filter) => ({
+      matchesFilter: matchesCaseFilter(filter),
+      isInBox: isInBoundingBox(part),
+      mapCenter: getMapCenter(bbox, part),
+    })),
+  );
 }
 
-async function mergeIndexScans(db: Database, scans: NearestQuery[]): Promise<NearestRow[]> {
-  const { rows } = await sql<NearestRow>`
-    SELECT * FROM (${sql.join(scans, sql` UNION ALL `)}) AS nearest
-    ORDER BY distance, id
-    LIMIT ${PAGE_SIZE + 1}`.execute(db);
-  return rows;
-}
-
-function isAfterCursor(distance: RawBuilder<number>, cursor: DistanceCursor): Expression<SqlBool> {
-  return sql`(${distance}, cases.id) > (${cursor.distance}, ${cursor.id})`;
-}
-
-function getDistanceFromCenter(bbox: BoundingBox, part: BoundingBox): RawBuilder<number> {
+function getMapCenter(bbox: BoundingBox, part: BoundingBox): RawBuilder<string> {
   // Unwrap the edge that lies across the antimeridian from `part`.
   const west = part.west === bbox.west ? bbox.west : bbox.west - 360;
   const east = part.east === bbox.east ? bbox.east : bbox.east + 360;
-  const centerLng = (west + east) / 2;
-  const centerLat = (bbox.south + bbox.north) / 2;
-  return sql`cases.map_point <-> project_to_map(${centerLng}, ${centerLat})`;
+  return sql`project_to_map(${(west + east) / 2}, ${(bbox.south + bbox.north) / 2})`;
+}
+
+function createIndexScan(
+  db: Database,
+  { matchesFilter, isInBox }: ScanScope,
+  distance: RawBuilder<number>,
+  cursor: DistanceCursor | undefined,
+): IndexScan {
+  return db
+    .selectFrom('cases')
+    .select([...CASE_SUMMARY_COLUMNS, distance.as('distance')])
+    .where(sql<SqlBool>`${matchesFilter} AND ${isInBox} AND ${isAfterCursor(distance, cursor)}`);
+}
+
+function mergeIndexScans(db: Database, scans: IndexScan[]): MergedScans {
+  return db
+    .selectFrom(sql<NearestRow>`(${sql.join(scans, sql` UNION ALL `)})`.as('nearest'))
+    .selectAll()
+    .orderBy('distance')
+    .orderBy('id')
+    .limit(ROW_LIMIT);
+}
+
+function isAfterCursor(distance: RawBuilder<number>, cursor?: DistanceCursor): Expression<SqlBool> {
+  return cursor ? sql`(${distance}, cases.id) > (${cursor.distance}, ${cursor.id})` : sql`true`;
 }
 
 function toCursor({ distance, id }: NearestRow): DistanceCursor {

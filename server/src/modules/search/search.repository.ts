@@ -1,8 +1,10 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database.js';
+import { executePrepared } from '../../db/preparedStatements.js';
 import type { DB } from '../../db/tables.js';
 import { CASE_SUMMARY_COLUMNS, toCaseSummary, type CaseSummaryRow } from '../cases/cases.mapper.js';
 import type { CaseSummary } from '../cases/cases.schemas.js';
+import { isApproved } from '../discovery/caseConditions.js';
 import { PLACE_COLUMNS } from '../places/places.repository.js';
 import type { Place } from '../places/places.schemas.js';
 import type { SearchTerm } from './searchTerms.js';
@@ -13,47 +15,45 @@ const MAX_CANDIDATE_COUNT = 50;
 
 type TextCondition = (text: string) => RawBuilder<boolean>;
 
-const equalsText: TextCondition = (text) => sql`search_text = normalize_search_text(${text})`;
-const startsWithText: TextCondition = (text) =>
-  sql`search_text LIKE nullif(normalize_search_text(${text}), '') || '%'`;
+// In a prepared statement, a call outside a subquery would run again for each row.
+function normalizeText(text: string): RawBuilder<string> {
+  return sql`(SELECT normalize_search_text(${text}))`;
+}
+
+const equalsText: TextCondition = (text) => sql`search_text = ${normalizeText(text)}`;
+// Unlike LIKE, a range uses the index when the text is a parameter of a prepared statement.
+const startsWithText: TextCondition = (text) => sql`(
+  search_text >= ${normalizeText(text)}
+  AND search_text < nullif(${normalizeText(text)}, '') || U&'\\+10FFFF')`;
 const hasWordPrefixes: TextCondition = (text) =>
-  sql`search_words @@ get_word_prefix_query(${text})`;
-const resemblesText: TextCondition = (text) => sql`search_text % normalize_search_text(${text})`;
-const hasSimilarWords: TextCondition = (text) => sql`search_text %> normalize_search_text(${text})`;
+  sql`search_words @@ (SELECT get_word_prefix_query(${text}))`;
+const resemblesText: TextCondition = (text) => sql`search_text % ${normalizeText(text)}`;
+const hasSimilarWords: TextCondition = (text) => sql`search_text %> ${normalizeText(text)}`;
 
 /** Ranks whole names, then prefixes, then word prefixes, and larger places first within each. */
 export function findPlacesByWordPrefix(db: Database, terms: SearchTerm[]): Promise<Place[]> {
-  return db
-    .selectFrom('places')
-    .select(PLACE_COLUMNS)
-    .where(matchesAnyTerm(terms, hasWordPrefixes))
+  const query = selectMatchingPlaces(db, terms, hasWordPrefixes)
     .orderBy(matchesAnyTerm(terms, equalsText), 'desc')
     .orderBy(matchesAnyTerm(terms, startsWithText), 'desc')
     .orderBy('population', 'desc')
-    .orderBy('searchText')
-    .limit(MAX_RESULT_COUNT)
-    .execute();
+    .orderBy('searchText');
+  return executePrepared(db, query);
 }
 
 export function findSimilarPlaces(db: Database, term: SearchTerm): Promise<Place[]> {
   // Rounding makes near-equal similarities tie, so that population decides between them.
-  const similarity = sql`round(similarity(search_text, normalize_search_text(${term.text})) * 5)`;
-  return db
-    .selectFrom('places')
-    .select(PLACE_COLUMNS)
-    .where(matchesAnyTerm([term], resemblesText))
+  const similarity = sql`round(similarity(search_text, ${normalizeText(term.text)}) * 5)`;
+  const query = selectMatchingPlaces(db, [term], resemblesText)
     .orderBy(similarity, 'desc')
-    .orderBy('population', 'desc')
-    .limit(MAX_RESULT_COUNT)
-    .execute();
+    .orderBy('population', 'desc');
+  return executePrepared(db, query);
 }
 
 export async function findCasesByPrefix(db: Database, term: SearchTerm): Promise<CaseSummary[]> {
-  const rows = await selectMatchingCases(db, term, startsWithText)
+  const query = selectMatchingCases(db, term, startsWithText)
     .orderBy('searchText')
-    .limit(MAX_RESULT_COUNT)
-    .execute();
-  return rows.map(toCaseSummary);
+    .limit(sql.lit(MAX_RESULT_COUNT));
+  return (await executePrepared(db, query)).map(toCaseSummary);
 }
 
 export function findCasesByWordPrefix(db: Database, term: SearchTerm): Promise<CaseSummary[]> {
@@ -75,28 +75,38 @@ async function findBestCandidates(
 ): Promise<CaseSummary[]> {
   const candidates = selectMatchingCases(db, term, condition)
     .select('searchText')
-    .limit(MAX_CANDIDATE_COUNT);
-  const rows = await db
+    .limit(sql.lit(MAX_CANDIDATE_COUNT));
+  const query = db
     .selectFrom(candidates.as('candidates'))
     .selectAll()
-    .orderBy(sql`word_similarity(normalize_search_text(${term.text}), search_text)`, 'desc')
+    .orderBy(sql`word_similarity(${normalizeText(term.text)}, search_text)`, 'desc')
     .orderBy('searchText')
-    .limit(MAX_RESULT_COUNT)
-    .execute();
-  return rows.map(toCaseSummary);
+    .limit(sql.lit(MAX_RESULT_COUNT));
+  return (await executePrepared(db, query)).map(toCaseSummary);
+}
+
+function selectMatchingPlaces(
+  db: Database,
+  terms: SearchTerm[],
+  condition: TextCondition,
+): SelectQueryBuilder<DB, 'places', Place> {
+  return db
+    .selectFrom('places')
+    .select(PLACE_COLUMNS)
+    .where(matchesAnyTerm(terms, condition))
+    .limit(sql.lit(MAX_RESULT_COUNT));
 }
 
 function selectMatchingCases(
   db: Database,
-  { text, state }: SearchTerm,
+  term: SearchTerm,
   condition: TextCondition,
 ): SelectQueryBuilder<DB, 'cases', CaseSummaryRow> {
-  const query = db
+  return db
     .selectFrom('cases')
     .select(CASE_SUMMARY_COLUMNS)
-    .where('status', '=', 'approved')
-    .where(condition(text));
-  return state ? query.where('locality', 'like', `%, ${state}`) : query;
+    .where(isApproved)
+    .where(matchesAnyTerm([term], condition));
 }
 
 function matchesAnyTerm(terms: SearchTerm[], condition: TextCondition): RawBuilder<boolean> {

@@ -1,0 +1,34 @@
+import type { Compilable, Kysely, PostgresPool, PostgresPoolClient } from 'kysely';
+import type { Pool } from 'pg';
+import type { DB } from './tables.js';
+
+const statementNamesBySql = new Map<string, string>();
+
+/**
+ * Runs `query` as a prepared statement, which each connection parses once and can plan once.
+ * Connections keep every statement, so `query` must have few possible SQL texts. Write a value that
+ * decides the plan, such as a LIMIT or the condition of a partial index, as a literal.
+ */
+export async function executePrepared<Row>(db: Kysely<DB>, query: Compilable<Row>): Promise<Row[]> {
+  const compiledQuery = query.compile();
+  if (!statementNamesBySql.has(compiledQuery.sql)) {
+    statementNamesBySql.set(compiledQuery.sql, `statement_${statementNamesBySql.size}`);
+  }
+  return (await db.executeQuery(compiledQuery)).rows;
+}
+
+/** Passes the names given by `executePrepared` to pg, for which Kysely has no option. */
+export function addStatementNames(pool: Pool): PostgresPool {
+  async function connect(): Promise<PostgresPoolClient> {
+    const client = await pool.connect();
+    const query = (text: string, values: unknown[]): Promise<unknown> =>
+      client.query({ text, values, name: statementNamesBySql.get(text) });
+    return {
+      // The cast leaves out the overload for cursors, which the dialect is not configured to use.
+      query: query as PostgresPoolClient['query'],
+      release: (shouldDestroy) => client.release(shouldDestroy),
+    };
+  }
+
+  return { connect, end: () => pool.end() };
+}
