@@ -6,7 +6,7 @@ export const NETWORK_MODES = ['online', 'offline', 'hanging'] as const;
 
 export type NetworkMode = (typeof NETWORK_MODES)[number];
 
-export const PURCHASE_OUTCOMES = ['paid', 'cancelled', 'failed'] as const;
+export const PURCHASE_OUTCOMES = ['paid', 'canceled', 'failed'] as const;
 
 /** What a developer or a test controls about a simulated phone. */
 export interface DeviceConditions {

@@ -41,7 +41,7 @@ export function createFakeBilling(conditions: ConditionsStore): Billing {
       const plan = PLANS.find(({ id }) => id === planId);
       if (!plan || purchaseOutcome === 'failed')
         throw new Error(`Purchase of planId "${planId}" failed`);
-      if (purchaseOutcome === 'cancelled') return null;
+      if (purchaseOutcome === 'canceled') return null;
       const expiry = addMonths(Date.now(), PERIOD_MONTH_COUNTS[plan.period]);
       conditions.setState({ subscriptionExpiresAt: expiry.toISOString() });
       return getSubscription();

@@ -2,6 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 
 import type { NewTrip, SurpriseRequest, Trip, TripEditRequest } from '@/models/trip';
 import type { ApiClient } from '@/services/api/client';
+import { hasStatus } from '@/services/api/errors';
 import * as tripApi from '@/services/api/trips';
 import type { AppStores } from '@/stores/appStores';
 import { getPendingEdits } from '@/stores/tripStore';
@@ -46,6 +47,11 @@ export function createTripManager(api: ApiClient, stores: AppStores): TripManage
     return trip;
   }
 
+  function removeTrip(tripId: string): void {
+    store.setState({ confirmedTrips: getOtherTrips(tripId) });
+    stores.tripProgress.setState({ [tripId]: undefined });
+  }
+
   /** A pending edit must be sent with the version that the user saw, so that a conflict shows. */
   function mergeDownloadedTrip(trip: Trip): Trip {
     const storedTrip = findTrip(trip.id);
@@ -58,6 +64,15 @@ export function createTripManager(api: ApiClient, stores: AppStores): TripManage
     const trips = await tripApi.listTrips(api);
     if (userId !== session.getState().user?.id) return;
     store.setState({ confirmedTrips: trips.map(mergeDownloadedTrip) });
+  }
+
+  async function downloadTrip(tripId: string): Promise<void> {
+    try {
+      storeTrip(mergeDownloadedTrip(await tripApi.getTrip(api, tripId)));
+    } catch (error) {
+      if (!hasStatus(error, 404)) throw error;
+      removeTrip(tripId);
+    }
   }
 
   async function sendEdit(request: TripEditRequest): Promise<TripEditResult> {
@@ -74,10 +89,7 @@ export function createTripManager(api: ApiClient, stores: AppStores): TripManage
 
   return {
     refreshTrips: () => enqueueTask(downloadTrips),
-    refreshTrip: (tripId) =>
-      enqueueTask(async () => {
-        storeTrip(mergeDownloadedTrip(await tripApi.getTrip(api, tripId)));
-      }),
+    refreshTrip: (tripId) => enqueueTask(() => downloadTrip(tripId)),
     createTrip: (newTrip) => enqueueTask(() => tripApi.createTrip(api, newTrip).then(storeTrip)),
     createSurpriseTrip: (request) =>
       enqueueTask(() => tripApi.createSurpriseTrip(api, request).then(storeTrip)),
@@ -86,10 +98,6 @@ export function createTripManager(api: ApiClient, stores: AppStores): TripManage
       return enqueueTask(() => sendEdit(request));
     },
     deleteTrip: (tripId) =>
-      enqueueTask(async () => {
-        await tripApi.deleteTrip(api, tripId);
-        store.setState({ confirmedTrips: getOtherTrips(tripId) });
-        stores.tripProgress.setState({ [tripId]: undefined });
-      }),
+      enqueueTask(() => tripApi.deleteTrip(api, tripId).then(() => removeTrip(tripId))),
   };
 }

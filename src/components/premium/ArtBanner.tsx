@@ -72,7 +72,7 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.night,
       overflow: 'hidden',
     },
-    art: { position: 'absolute', top: 0, right: 0, bottom: 0, width: '46%' },
+    art: { position: 'absolute', top: 0, right: 0, bottom: 0, width: '44%' },
     fade: { left: -1, width: '55%', height: '100%' },
-    text: { width: '62%', gap: spacing.xs, paddingLeft: spacing.lg, paddingVertical: spacing.lg },
+    text: { width: '60%', gap: spacing.xs, paddingLeft: spacing.lg, paddingVertical: spacing.lg },
   });

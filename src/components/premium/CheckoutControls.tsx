@@ -18,7 +18,7 @@ import { WrapRow } from '../common/WrapRow';
 
 const FAILURE_NOTICES: Record<CheckoutFailure, { tone: Tone; message: string }> = {
   offline: { tone: 'warning', message: 'Buying or restoring Premium needs a connection.' },
-  cancelled: { tone: 'neutral', message: 'Purchase canceled. You haven’t been charged.' },
+  canceled: { tone: 'neutral', message: 'Purchase canceled. You haven’t been charged.' },
   store_failed: { tone: 'error', message: 'The store couldn’t complete that. Please try again.' },
   nothing_to_restore: { tone: 'neutral', message: 'This store account has no plan to restore.' },
   lapsed: {

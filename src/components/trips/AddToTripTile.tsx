@@ -10,7 +10,7 @@ import { useTrips } from '@/hooks/trips/useTrips';
 import type { CaseSummary } from '@/models/case';
 import type { Trip } from '@/models/trip';
 import { playSuccessHaptic } from '@/services/haptics';
-import { formatTripTotals } from '@/utils/tripFormat';
+import { formatStopCount } from '@/utils/tripFormat';
 
 import { ActionTile } from '../common/ActionTile';
 import type { ListRowProps } from '../common/ListRow';
@@ -26,13 +26,17 @@ export function AddToTripTile({ caseSummary }: { caseSummary: CaseSummary }): Re
   const requirePremium = useRequirePremium();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
+  function openTrip(tripId: string): void {
+    navigation.navigate('TripDetail', { tripId });
+  }
+
   function showConfirmation({ id, name }: Trip): void {
     playSuccessHaptic();
     showToast({
       message: `Added to ${name}.`,
       action: {
         label: 'View trip',
-        onPress: () => navigation.navigate('TripDetail', { tripId: id }),
+        onPress: () => openTrip(id),
       },
     });
   }
@@ -43,12 +47,19 @@ export function AddToTripTile({ caseSummary }: { caseSummary: CaseSummary }): Re
   });
 
   function createTripItem(trip: Trip): ListRowProps {
-    const isStop = trip.stopIds.includes(caseSummary.id);
+    if (trip.stopIds.includes(caseSummary.id)) {
+      return {
+        kind: 'navigation',
+        icon: 'checkmark-circle',
+        title: trip.name,
+        subtitle: 'Already on this trip',
+        onPress: () => openTrip(trip.id),
+      };
+    }
     return {
-      icon: isStop ? 'checkmark-circle' : 'car-outline',
+      icon: 'car-outline',
       title: trip.name,
-      subtitle: isStop ? 'Already on this trip' : formatTripTotals(trip),
-      isDisabled: isStop,
+      subtitle: formatStopCount(trip),
       onPress: () =>
         runMutation({ tripId: trip.id, edit: { type: 'append_stop', stop: caseSummary } }),
     };

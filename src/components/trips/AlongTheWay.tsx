@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import type { Trip } from '@/models/trip';
 import { EMPTY_FILTER } from '@/stores/filterStore';
 import { formatDuration } from '@/utils/format';
+import { getTripWaypoints } from '@/utils/trip';
 
 import { FilterChips } from '../cases/FilterChips';
+import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Text } from '../common/Text';
@@ -22,17 +24,32 @@ const DETOUR_OPTIONS = [1800, DEFAULT_MAX_DETOUR_S, 7200].map((value) => ({
 export function AlongTheWay({ trip }: { trip: Trip }): ReactElement {
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [maxDetourS, setMaxDetourS] = useState(DEFAULT_MAX_DETOUR_S);
+
+  if (getTripWaypoints(trip).length === 0) {
+    return (
+      <Section title="Along the way">
+        <Notice
+          icon="telescope-outline"
+          message="Say where the drive starts and ends to see what’s strange on the way."
+        />
+      </Section>
+    );
+  }
   return (
     <Section title="Along the way">
-      <Text variant="small" color="textSecondary">
-        Longest detour for one stop
-      </Text>
-      <SegmentedControl
-        label="Longest detour"
-        options={DETOUR_OPTIONS}
-        value={maxDetourS}
-        onChange={setMaxDetourS}
-      />
+      <View style={styles.detour}>
+        <Text variant="small" color="textSecondary">
+          Detour up to
+        </Text>
+        <View style={styles.detourOptions}>
+          <SegmentedControl
+            label="Longest detour"
+            options={DETOUR_OPTIONS}
+            value={maxDetourS}
+            onChange={setMaxDetourS}
+          />
+        </View>
+      </View>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -47,6 +64,8 @@ export function AlongTheWay({ trip }: { trip: Trip }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  detour: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  detourOptions: { flex: 1 },
   chipBar: { marginHorizontal: -spacing.lg },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -1,19 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
 import { useEndpointEditor } from '@/hooks/trips/useEndpointEditor';
 import { useLegLabel } from '@/hooks/trips/useLegLabel';
 import { useRequireOnlineSession } from '@/hooks/trips/useTripMutation';
 import type { EndpointKind, Trip } from '@/models/trip';
+import { joinDetails } from '@/utils/format';
 
-import { Icon } from '../common/Icon';
 import { MenuSheet } from '../common/Menu';
-import { Spinner } from '../common/Spinner';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
 import { OriginPicker } from '../search/OriginPicker';
-import { STOP_MARKER_SIZE } from './StopMarker';
+import { ItineraryRow } from './ItineraryRow';
 
 const KIND_DETAILS = {
   origin: { icon: 'radio-button-on', label: 'Starting point', prompt: 'Add a starting point' },
@@ -32,6 +27,7 @@ export function EndpointRow({ trip, kind }: { trip: Trip; kind: EndpointKind }):
   const finalLegLabel = useLegLabel(trip, null);
   const { icon, label, prompt } = KIND_DETAILS[kind];
   const endpoint = trip[kind];
+  const subtitle = kind === 'destination' ? joinDetails(label, finalLegLabel) : label;
 
   function closePanel(): void {
     setOpenPanel(null);
@@ -39,28 +35,13 @@ export function EndpointRow({ trip, kind }: { trip: Trip; kind: EndpointKind }):
 
   return (
     <>
-      <Touchable
+      <ItineraryRow
+        icon={icon}
+        title={endpoint?.name ?? prompt}
+        subtitle={endpoint ? subtitle : undefined}
+        isLoading={isLocating}
         onPress={() => requireOnlineSession(() => setOpenPanel(endpoint ? 'menu' : 'picker'))}
-        style={styles.row}
-      >
-        <View style={styles.icon}>
-          {isLocating ? <Spinner /> : <Icon name={icon} size={20} color="link" />}
-        </View>
-        {endpoint ? (
-          <View style={styles.details}>
-            <Text variant="label" numberOfLines={2}>
-              {endpoint.name}
-            </Text>
-            <Text variant="small" color="textSecondary">
-              {kind === 'destination' ? (finalLegLabel ?? label) : label}
-            </Text>
-          </View>
-        ) : (
-          <Text variant="smallLabel" color="link" style={styles.details}>
-            {prompt}
-          </Text>
-        )}
-      </Touchable>
+      />
       {openPanel === 'menu' && (
         <MenuSheet
           title={label}
@@ -75,16 +56,3 @@ export function EndpointRow({ trip, kind }: { trip: Trip; kind: EndpointKind }):
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm + 2,
-  },
-  icon: { width: STOP_MARKER_SIZE, alignItems: 'center' },
-  details: { flex: 1, gap: 2 },
-});

@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
 
@@ -12,10 +13,9 @@ import type { Trip } from '@/models/trip';
 import { playTapHaptic } from '@/services/haptics';
 
 import { RowGroupCell } from '../common/Card';
-import { Text } from '../common/Text';
 import { EndpointRow } from './EndpointRow';
+import { ItineraryRow } from './ItineraryRow';
 import { StopItem } from './StopItem';
-import { STOP_MARKER_SIZE } from './StopMarker';
 
 /** With the library's default, the drop's spring takes seconds to settle. */
 const DROP_ANIMATION = { energyThreshold: 0.001 };
@@ -31,20 +31,24 @@ interface ItineraryProps {
 /** The origin, the stops and the destination as one card. The stops reorder by drag. */
 export function Itinerary({ trip, header, footer }: ItineraryProps): ReactElement {
   const styles = useStyles(createStyles);
+  const navigation = useNavigation();
   const bottomInset = useBottomInset();
   const { moveStop } = useTripEditor(trip);
   const [isDragging, setIsDragging] = useState(false);
-  const rowCount = trip.stops.length + 2;
+  // An empty trip shows a prompt in place of its stops.
+  const rowCount = Math.max(trip.stops.length, 1) + 2;
 
-  function renderStop({ item, drag, isActive }: RenderItemParams<CaseSummary>): ReactElement {
-    return (
-      <View style={isActive && styles.draggedRow}>
+  // Stable, so that the start of a drag re-renders one row and beats the scroll gesture.
+  const renderStop = useCallback(
+    ({ item, drag, isActive }: RenderItemParams<CaseSummary>) => (
+      <View testID={isActive ? 'dragged-stop' : undefined} style={isActive && styles.draggedRow}>
         <RowGroupCell index={trip.stops.indexOf(item) + 1} rowCount={rowCount}>
           <StopItem trip={trip} stop={item} onDragStart={drag} />
         </RowGroupCell>
       </View>
-    );
-  }
+    ),
+    [rowCount, styles, trip],
+  );
 
   return (
     <DraggableFlatList
@@ -71,10 +75,13 @@ export function Itinerary({ trip, header, footer }: ItineraryProps): ReactElemen
         </>
       }
       ListEmptyComponent={
-        <Text variant="small" color="textSecondary" style={styles.emptyMessage}>
-          Tap Add stop to pick cases, or set where the drive starts and ends to see what’s strange
-          on the way.
-        </Text>
+        <RowGroupCell index={1} rowCount={rowCount}>
+          <ItineraryRow
+            icon="add-circle"
+            title="Add your first stop"
+            onPress={() => navigation.navigate('AddStop', { tripId: trip.id })}
+          />
+        </RowGroupCell>
       }
       ListFooterComponent={
         <>
@@ -101,11 +108,5 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.thumbnail,
       overflow: 'hidden',
       boxShadow: `0 4px 18px ${colors.shadow}`,
-    },
-    emptyMessage: {
-      paddingLeft: spacing.lg + STOP_MARKER_SIZE + spacing.md,
-      paddingRight: spacing.lg,
-      paddingBottom: spacing.md,
-      backgroundColor: colors.surface,
     },
   });

@@ -7,17 +7,16 @@ import { useStopSearchOrigin } from '@/hooks/trips/useStopSearchOrigin';
 import { useTripEditor } from '@/hooks/trips/useTripEditor';
 import type { CaseSummary } from '@/models/case';
 import type { Trip } from '@/models/trip';
+import { formatDistance } from '@/utils/format';
 
-import { CaseRow } from '../cases/CaseRow';
-import { Badge } from '../common/Badge';
 import { ScrollBody } from '../common/ScrollBody';
 import { SearchField } from '../common/SearchField';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { MissingOriginState } from '../nearby/MissingOriginState';
 import { OriginLine } from '../search/OriginLine';
 import { OriginPicker } from '../search/OriginPicker';
+import { CandidateRow } from './CandidateRow';
 import { NearbyCandidates, SavedCandidates, SearchedCandidates } from './StopCandidateLists';
-import { StopToggle } from './StopToggle';
 
 const SOURCE_OPTIONS = [
   { value: 'nearby', label: 'Nearby' },
@@ -34,18 +33,14 @@ export function StopPicker({ trip }: { trip: Trip }): ReactElement {
 
   function renderRow(candidate: CaseSummary & { distanceM?: number }): ReactElement {
     const isStop = trip.stopIds.includes(candidate.id);
-    const accessory =
-      isStop && isOverFreeLimit ? (
-        <Badge tone="success" label="Added" />
-      ) : (
-        <StopToggle
-          title={candidate.title}
-          isStop={isStop}
-          onPress={() => (isStop ? removeStop(candidate) : addStop(candidate))}
-        />
-      );
     return (
-      <CaseRow caseSummary={candidate} distanceM={candidate.distanceM} accessory={accessory} />
+      <CandidateRow
+        caseSummary={candidate}
+        detail={candidate.distanceM === undefined ? undefined : formatDistance(candidate.distanceM)}
+        isStop={isStop}
+        isToggleDisabled={isStop && isOverFreeLimit}
+        onToggle={() => (isStop ? removeStop(candidate) : addStop(candidate))}
+      />
     );
   }
 

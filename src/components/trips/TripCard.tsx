@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, radii, spacing, type Theme } from '@/constants/theme';
+import { radii, spacing, type Theme } from '@/constants/theme';
 import { useStyles } from '@/hooks/common/useTheme';
 import { useTripProgress } from '@/hooks/trips/useTripProgress';
 import type { Trip } from '@/models/trip';
@@ -35,7 +35,7 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
           </View>
         </View>
         <View style={styles.details}>
-          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.name}>
             {trip.name}
           </Text>
           <WrapRow>
@@ -81,11 +81,7 @@ const createStyles = ({ colors }: Theme) =>
       justifyContent: 'center',
       backgroundColor: colors.mapLand,
     },
-    details: {
-      gap: 2,
-      paddingLeft: spacing.lg,
-      paddingRight: MIN_TOUCH_SIZE + spacing.xs,
-      paddingVertical: spacing.md,
-    },
+    details: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    name: { marginRight: spacing.xxl },
     menuButton: { position: 'absolute', top: PICTURE_HEIGHT + spacing.sm, right: spacing.xs },
   });

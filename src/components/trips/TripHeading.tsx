@@ -1,5 +1,5 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, type Theme } from '@/constants/theme';
@@ -20,9 +20,12 @@ export function TripHeading({ tripId }: { tripId: string }): ReactElement | null
   const { animatedIndex, expand, snapToIndex } = useBottomSheet();
   const trip = useTrip(tripId);
   const isRouteStale = useIsRouteStale(tripId);
+  const pressInIndexRef = useRef(SPLIT_SNAP_INDEX);
   if (!trip) return null;
 
   function toggleSheet(): void {
+    const wasDragged = animatedIndex.get() !== pressInIndexRef.current;
+    if (wasDragged) return;
     if (Math.round(animatedIndex.get()) === SPLIT_SNAP_INDEX) expand();
     else snapToIndex(SPLIT_SNAP_INDEX);
   }
@@ -30,6 +33,9 @@ export function TripHeading({ tripId }: { tripId: string }): ReactElement | null
   return (
     <Touchable
       accessibilityHint="Resizes the list of stops"
+      onPressIn={() => {
+        pressInIndexRef.current = animatedIndex.get();
+      }}
       onPress={toggleSheet}
       style={styles.heading}
     >
@@ -38,7 +44,7 @@ export function TripHeading({ tripId }: { tripId: string }): ReactElement | null
         role="heading"
         variant="heading"
         align="center"
-        numberOfLines={2}
+        numberOfLines={3}
         maxFontSizeMultiplier={1.3}
       >
         {trip.name}

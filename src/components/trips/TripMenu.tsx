@@ -23,7 +23,9 @@ interface TripMenuProps {
 }
 
 function DeleteTripDialog({ trip, onClose }: TripDialogProps): ReactElement {
-  const { isPending, runMutation } = useTripMutation(useRuntime().tripManager.deleteTrip);
+  const { isPending, runMutation } = useTripMutation(useRuntime().tripManager.deleteTrip, {
+    onError: onClose,
+  });
   return (
     <Dialog
       title="Delete this trip?"

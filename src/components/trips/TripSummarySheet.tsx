@@ -25,7 +25,7 @@ export function TripSummarySheet({ trip, onClose }: TripSummarySheetProps): Reac
     { label: 'Stops', value: stops.length },
     { label: 'Found', value: stops.filter(({ id }) => foundIds.includes(id)).length },
     {
-      label: trip.isEstimate ? 'Miles, about' : 'Miles',
+      label: trip.isEstimate ? 'Est. miles' : 'Miles',
       value: Math.round((trip.routeDistanceM ?? 0) / METERS_PER_MILE),
     },
   ];

@@ -3,14 +3,14 @@ import { useState } from 'react';
 
 import { QUERY_KEYS } from '@/constants/queryKeys';
 import type { Plan, Subscription } from '@/models/premium';
-import { redeemReceipt } from '@/services/api/premium';
+import { redeemSubscription } from '@/runtime/subscriptionMirror';
 
 import { useRequireSignIn } from '../account/useSession';
 import { useRuntime } from '../common/useRuntime';
 
 /** Why a purchase or a restore ended without Premium. */
 export type CheckoutFailure =
-  'offline' | 'cancelled' | 'store_failed' | 'nothing_to_restore' | 'lapsed' | 'unconfirmed';
+  'offline' | 'canceled' | 'store_failed' | 'nothing_to_restore' | 'lapsed' | 'unconfirmed';
 
 interface Checkout {
   failure: CheckoutFailure | undefined;
@@ -31,7 +31,8 @@ export function usePlans(): UseQueryResult<Plan[]> {
 }
 
 export function useCheckout(onPremium: () => void): Checkout {
-  const { api, billing, queryClient, sessionManager, stores } = useRuntime();
+  const runtime = useRuntime();
+  const { billing, stores } = runtime;
   const requireSignIn = useRequireSignIn();
   const [failure, setFailure] = useState<CheckoutFailure>();
 
@@ -42,19 +43,14 @@ export function useCheckout(onPremium: () => void): Checkout {
     meta: { errorToast: 'none' },
   });
   const redemption = useMutation({
-    mutationFn: (receipt: string) => redeemReceipt(api, receipt),
-    onSuccess: async (user) => {
-      // Closing the store's sheet starts a GET /me, which may hold the previous plan.
-      await queryClient.cancelQueries({ queryKey: [QUERY_KEYS.currentUser] });
-      sessionManager.updateUser(user);
-    },
+    mutationFn: (subscription: Subscription) => redeemSubscription(runtime, subscription),
     onError: () => setFailure('unconfirmed'),
   });
 
   const isPending = storeRequest.isPending || redemption.isPending;
 
-  function redeemSubscription({ receipt }: Subscription): void {
-    redemption.mutate(receipt, {
+  function confirmSubscription(subscription: Subscription): void {
+    redemption.mutate(subscription, {
       onSuccess: (user) => (user.isPremium ? onPremium() : setFailure('lapsed')),
     });
   }
@@ -68,7 +64,7 @@ export function useCheckout(onPremium: () => void): Checkout {
       if (stores.session.getState().user?.isPremium) return onPremium();
       storeRequest.mutate(callStore, {
         onSuccess: (subscription) =>
-          subscription ? redeemSubscription(subscription) : setFailure(emptyResultFailure),
+          subscription ? confirmSubscription(subscription) : setFailure(emptyResultFailure),
       });
     });
   }
@@ -76,7 +72,7 @@ export function useCheckout(onPremium: () => void): Checkout {
   return {
     failure,
     isPending,
-    purchasePlan: (planId) => startCheckout(() => billing.purchase(planId), 'cancelled'),
+    purchasePlan: (planId) => startCheckout(() => billing.purchase(planId), 'canceled'),
     restorePurchase: () => startCheckout(() => billing.restore(), 'nothing_to_restore'),
   };
 }

@@ -35,14 +35,12 @@ export function useAutoRoute(trip: Trip): { isRouting: boolean; autoRouteTrip: (
     onSuccess: showResult,
   });
 
-  function autoRouteTrip(): void {
+  function requestRoute(): void {
     if (getListedStops(trip).length < MIN_STOP_COUNT) {
       return showToast({ message: `Auto-route needs at least ${MIN_STOP_COUNT} stops.` });
     }
-    requirePremium('auto_route', () =>
-      runMutation({ tripId: trip.id, edit: { type: 'auto_route' } }),
-    );
+    runMutation({ tripId: trip.id, edit: { type: 'auto_route' } });
   }
 
-  return { isRouting: isPending, autoRouteTrip };
+  return { isRouting: isPending, autoRouteTrip: () => requirePremium('auto_route', requestRoute) };
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
@@ -23,6 +24,7 @@ export function useNewTripForm(stopIds: string[], onCreated: (trip: Trip) => voi
   const { stores, tripManager } = useRuntime();
   const requireOnlineSession = useRequireOnlineSession();
   const requirePremium = useRequirePremium();
+  const isFocused = useIsFocused();
   // One id for as long as the form is open, so that a second submit creates no second trip.
   const [tripId, setTripId] = useState<string>();
 
@@ -39,7 +41,7 @@ export function useNewTripForm(stopIds: string[], onCreated: (trip: Trip) => voi
       closeForm();
       onCreated(trip);
     },
-    // The form would cover the paywall.
+    // The paywall takes over, and creates the trip after a purchase.
     onError: (error) => hasStatus(error, 403) && closeForm(),
   });
 
@@ -51,7 +53,8 @@ export function useNewTripForm(stopIds: string[], onCreated: (trip: Trip) => voi
   }
 
   return {
-    isOpen: tripId !== undefined,
+    // A dialog would cover the sign-in screen that an expired token opens.
+    isOpen: tripId !== undefined && isFocused,
     isSaving: isPending,
     openForm,
     closeForm,

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 
 import type { Trip } from '@/models/trip';
-import { getDriveTargets } from '@/utils/trip';
+import { getAccessPoint } from '@/utils/geo';
+import { getListedStops } from '@/utils/trip';
 
 import { useOrigin, type Origin } from '../location/useOrigin';
 
 function getTripOrigin(trip: Trip): Origin | undefined {
-  const point =
-    getDriveTargets(trip)
-      .filter(({ stop }) => stop)
-      .at(-1) ?? trip.origin;
-  return point
-    ? { status: 'known', coordinates: { lat: point.lat, lng: point.lng }, label: point.name }
+  const lastStop = getListedStops(trip).at(-1);
+  if (lastStop)
+    return { status: 'known', coordinates: getAccessPoint(lastStop), label: 'your last stop' };
+  return trip.origin
+    ? { status: 'known', coordinates: trip.origin, label: 'your starting point' }
     : undefined;
 }
 

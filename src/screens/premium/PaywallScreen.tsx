@@ -43,7 +43,7 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
           Lorepike Premium
         </Text>
         <Text color="textSecondary" align="center">
-          {reason ? REASON_MESSAGES[reason] : 'More stops, fewer miles and stranger roads.'}
+          {reason ? REASON_MESSAGES[reason] : 'More stops and stranger roads.'}
         </Text>
       </View>
       <PremiumBenefits />

@@ -14,7 +14,6 @@ import { TripSheet } from '@/components/trips/TripSheet';
 import { useScreenTrip } from '@/hooks/trips/useScreenTrip';
 import { useTripSync } from '@/hooks/trips/useTrips';
 import type { ScreenProps } from '@/models/navigation';
-import { getTripWaypoints } from '@/utils/trip';
 
 const SPLIT_HEIGHT_RATIO = 0.61;
 /** Shows the heading and the action tiles. */
@@ -61,7 +60,7 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>): ReactEle
               <TripProgressCard trip={trip} />
             </>
           }
-          footer={getTripWaypoints(trip).length > 0 && <AlongTheWay trip={trip} />}
+          footer={<AlongTheWay trip={trip} />}
         />
       </TripSheet>
     </View>

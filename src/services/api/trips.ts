@@ -7,6 +7,9 @@ import { getAllPages, type ApiClient } from './client';
 
 // The casts to `Trip` undo openapi-fetch's widening of tuples to arrays.
 
+/** A call may route 25 stops over real roads, which can outlast the default timeout. */
+const ROUTING_OPTIONS = { timeoutMs: 30_000 };
+
 export interface SuggestionQuery {
   filter: CaseFilter;
   maxDetourS: number;
@@ -24,11 +27,14 @@ export function getTrip(api: ApiClient, id: string): Promise<Trip> {
 }
 
 export function createTrip(api: ApiClient, body: NewTrip): Promise<Trip> {
-  return api.send((client) => client.POST('/trips', { body })) as Promise<Trip>;
+  return api.send((client) => client.POST('/trips', { body }), ROUTING_OPTIONS) as Promise<Trip>;
 }
 
 export function createSurpriseTrip(api: ApiClient, body: SurpriseRequest): Promise<Trip> {
-  return api.send((client) => client.POST('/trips/surprise', { body })) as Promise<Trip>;
+  return api.send(
+    (client) => client.POST('/trips/surprise', { body }),
+    ROUTING_OPTIONS,
+  ) as Promise<Trip>;
 }
 
 /** Rejects with `stale_version` unless `trip` is the server's current version. */
@@ -50,7 +56,7 @@ export function sendTripEdit(api: ApiClient, trip: Trip, edit: TripEdit): Promis
           body: { version, name, stopIds, origin, destination },
         });
     }
-  }) as Promise<Trip>;
+  }, ROUTING_OPTIONS) as Promise<Trip>;
 }
 
 export function deleteTrip(api: ApiClient, id: string): Promise<void> {
@@ -66,6 +72,7 @@ export async function listSuggestions(
   const { categories, accessType } = toFilterParams(filter);
   const params = { path: { id }, query: { categories, maxDetourS } };
   const page = await api.send((client) => client.GET('/trips/{id}/suggestions', { params }), {
+    ...ROUTING_OPTIONS,
     signal,
   });
   return page.items.filter((item) => !accessType || item.case.accessType === accessType);
