@@ -9,15 +9,18 @@ import { createDevApp } from './devApp.js';
 import { DEV_USERS, seedDevUsers } from './devUsers.js';
 import { fakeReceiptVerifier } from './fakeReceiptVerifier.js';
 import { seedSampleComments } from './sampleComments.js';
+import { seedSampleTrip } from './sampleTrip.js';
 import { DEV_SETTINGS, loadEnvironment } from './settings.js';
 import { startSmtpInbox } from './smtpInbox.js';
 
-async function prepareDatabase({ config, db }: Dependencies): Promise<void> {
+async function prepareDatabase(dependencies: Dependencies): Promise<void> {
+  const { config, db } = dependencies;
   await createDatabaseIfMissing(config.DATABASE_URL);
   await migrateDatabase(config.DATABASE_URL);
   await seedBundledData(db);
   await seedDevUsers(db);
   await seedSampleComments(db);
+  await seedSampleTrip(dependencies);
 }
 
 await runEntryPoint(async () => {
