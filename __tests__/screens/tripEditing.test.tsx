@@ -220,13 +220,13 @@ describe('Add to Trip', () => {
     const user = await server.createUser({ isPremium: true });
     const [asylum, bridge] = await createStops(['Asylum', 'Bridge']);
     await createTrip(user, { stopIds: [asylum.id] });
-    await renderApp({ user, initialUrl: `lorepike://cases/${bridge.id}` });
+    const device = await renderApp({ user, initialUrl: `lorepike://cases/${bridge.id}` });
     await pressButton('Add to Trip');
-    return user;
+    return { user, device };
   }
 
   it('appends the case to the chosen trip', async () => {
-    const user = await openTripChoice();
+    const { user } = await openTripChoice();
 
     await pressButton(`${TRIP_NAME}, 1 stop`);
 
@@ -234,8 +234,18 @@ describe('Add to Trip', () => {
     await expectServerStopTitles(user, ['Asylum', 'Bridge']);
   });
 
+  it('confirms the addition when its reply is lost and the user retries', async () => {
+    const { device } = await openTripChoice();
+    device.failRequests('POST /trips', 'lost_response', 1);
+    await pressButton(`${TRIP_NAME}, 1 stop`);
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText(`Added to ${TRIP_NAME}.`)).toBeOnTheScreen();
+  });
+
   it('starts a new trip with the case', async () => {
-    const user = await openTripChoice();
+    const { user } = await openTripChoice();
 
     await pressButton('New Trip');
     await pressButton('Create trip');

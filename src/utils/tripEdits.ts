@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit/predicate';
+
 import type { CaseSummary } from '@/models/case';
 import type { Trip, TripEdit } from '@/models/trip';
 
@@ -41,6 +43,11 @@ export function applyTripEdit(trip: Trip, edit: TripEdit): Trip {
     case 'auto_route':
       return trip;
   }
+}
+
+/** False for Auto-route, whose result only the server knows. */
+export function isEditApplied(trip: Trip, edit: TripEdit): boolean {
+  return edit.type !== 'auto_route' && isEqual(applyTripEdit(trip, edit), trip);
 }
 
 export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {

@@ -23,7 +23,7 @@ export const ERROR_MESSAGES = {
   mail_unavailable: 'We couldn’t send the email. Please try again.',
 
   stale_version:
-    'This trip was changed on another phone, so your edit wasn’t saved. Here is the latest version.',
+    'That edit wasn’t saved: this trip may have changed on another phone. Here is the latest version.',
   trip_not_found: 'This trip has been deleted.',
   duplicate_stop: 'That case is already a stop on this trip.',
   trip_stop_limit: `A trip holds up to ${MAX_TRIP_STOPS} stops. Remove one, or start another trip.`,

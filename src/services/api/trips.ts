@@ -1,9 +1,10 @@
 import type { CaseFilter } from '@/models/case';
 import type { NewTrip, SurpriseRequest, Trip, TripEdit, TripSuggestion } from '@/models/trip';
-import { applyTripEdit } from '@/utils/tripEdits';
+import { applyTripEdit, isEditApplied } from '@/utils/tripEdits';
 
 import { toFilterParams } from './cases';
 import { getAllPages, type ApiClient } from './client';
+import { hasStatus } from './errors';
 
 // The casts to `Trip` undo openapi-fetch's widening of tuples to arrays.
 
@@ -37,8 +38,7 @@ export function createSurpriseTrip(api: ApiClient, body: SurpriseRequest): Promi
   ) as Promise<Trip>;
 }
 
-/** Rejects with `stale_version` unless `trip` is the server's current version. */
-export function sendTripEdit(api: ApiClient, trip: Trip, edit: TripEdit): Promise<Trip> {
+function requestTripEdit(api: ApiClient, trip: Trip, edit: TripEdit): Promise<Trip> {
   const params = { path: { id: trip.id } };
   const { version, name, stopIds, origin, destination } = applyTripEdit(trip, edit);
   return api.send((client) => {
@@ -57,6 +57,20 @@ export function sendTripEdit(api: ApiClient, trip: Trip, edit: TripEdit): Promis
         });
     }
   }, ROUTING_OPTIONS) as Promise<Trip>;
+}
+
+/**
+ * Rejects with `stale_version` when the server's trip is newer than `trip`, unless it already has
+ * the edit, as it does after a lost reply.
+ */
+export async function sendTripEdit(api: ApiClient, trip: Trip, edit: TripEdit): Promise<Trip> {
+  try {
+    return await requestTripEdit(api, trip, edit);
+  } catch (error) {
+    const currentTrip = hasStatus(error, 409) && (await getTrip(api, trip.id));
+    if (currentTrip && isEditApplied(currentTrip, edit)) return currentTrip;
+    throw error;
+  }
 }
 
 export function deleteTrip(api: ApiClient, id: string): Promise<void> {
