@@ -8,7 +8,9 @@ export interface Page<Item> {
 }
 
 /** The response schema of a list of `itemSchema`. */
-export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
+export function createPageSchema<ItemSchema extends z.ZodType>(
+  itemSchema: ItemSchema,
+): z.ZodObject<{ items: z.ZodArray<ItemSchema>; nextCursor: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }
 
@@ -39,21 +41,41 @@ export const timeCursorQuerySchema = z.object({ cursor: timeCursorSchema });
 
 export type TimeCursor = NonNullable<z.output<typeof timeCursorSchema>>;
 
-/** Orders `query` by the two columns, descending, and keeps the `pageSize + 1` rows after `cursor`. */
-export function paginateNewestFirst<Tables, Table extends keyof Tables, Row>(
+interface TimePageOptions<Column> {
+  /** A timestamptz(3) column, and the id column that breaks ties. */
+  sortColumns: [Column, Column];
+  /** By default 'desc', newest first. */
+  direction?: 'asc' | 'desc';
+  cursor: TimeCursor | undefined;
+  pageSize: number;
+}
+
+/** Runs `query` for the page after `cursor`, and converts each row with `toItem`. */
+export async function fetchPageByTime<Tables, Table extends keyof Tables, Row, Item>(
   query: SelectQueryBuilder<Tables, Table, Row>,
-  [timeColumn, idColumn]: [StringReference<Tables, Table>, StringReference<Tables, Table>],
-  cursor: TimeCursor | undefined,
-  pageSize: number,
-): SelectQueryBuilder<Tables, Table, Row> {
-  const time = sql.ref(timeColumn);
-  const id = sql.ref(idColumn);
-  const firstPage = query
-    .orderBy(time, 'desc')
-    .orderBy(id, 'desc')
-    .limit(pageSize + 1);
-  if (!cursor) return firstPage;
-  return firstPage.where(sql<boolean>`(${time}, ${id}) < (${cursor.time}, ${cursor.id})`);
+  options: TimePageOptions<StringReference<Tables, Table>>,
+  toItem: (row: Row) => Item,
+): Promise<Page<Item>> {
+  const { sortColumns, direction = 'desc', cursor, pageSize } = options;
+  const time = sql.ref(sortColumns[0]);
+  const id = sql.ref(sortColumns[1]);
+  const operator = direction === 'desc' ? '<' : '>';
+  const queryAfterCursor = cursor
+    ? query.where(sql`(${time}, ${id})`, operator, sql`(${cursor.time}, ${cursor.id})`)
+    : query;
+
+  const rows = await queryAfterCursor
+    .orderBy(time, direction)
+    .orderBy(id, direction)
+    .limit(pageSize + 1)
+    .select([time.as('sortTime'), id.as('sortId')])
+    .execute();
+  const { items, nextCursor } = createPage(
+    rows as (Row & { sortTime: Date; sortId: string })[],
+    pageSize,
+    (row): TimeCursor => ({ time: row.sortTime, id: row.sortId }),
+  );
+  return { items: items.map(toItem), nextCursor };
 }
 
 /** Builds a page from a query limited to `pageSize + 1` rows; the extra row signals a next page. */

@@ -7,6 +7,13 @@ const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
+export function createIdListSchema(maxCount: number): z.ZodArray<typeof idSchema> {
+  return z
+    .array(idSchema)
+    .max(maxCount)
+    .refine((ids) => new Set(ids).size === ids.length, 'must not repeat an id');
+}
+
 /** A Date in a handler's result, and an ISO 8601 string in the response. */
 export const timestampSchema = z.date();
 

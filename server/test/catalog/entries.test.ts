@@ -1,7 +1,8 @@
 import { orderBy } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { getDistanceM, METERS_PER_MILE } from '../../src/common/geo.js';
-import { categorySchema, MAX_ACCESS_DISTANCE_M } from '../../src/modules/cases/cases.schemas.js';
+import { MAX_ACCESS_DISTANCE_M } from '../../src/modules/cases/accessPoint.js';
+import { categorySchema } from '../../src/modules/cases/cases.schemas.js';
 import { readCatalog } from '../../src/modules/catalog/catalogFiles.js';
 import { loadPlaces } from '../../src/modules/places/placeData.js';
 import { STATE_NAMES } from '../../src/modules/places/states.js';

@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { runCleanupJobs } from '../../src/cleanup.js';
 import type { CaseStatus } from '../../src/db/tables.js';
-import { updateCase } from '../../src/modules/submissions/submissions.repository.js';
+import { updateCase } from '../../src/modules/cases/cases.repository.js';
 import { buildCaseForm, uploadTestPhoto } from '../support/community.js';
 import { createTestUser } from '../support/factories.js';
 import { setUpTestServer } from '../support/setUp.js';

@@ -1,9 +1,5 @@
-import {
-  createPage,
-  paginateNewestFirst,
-  type Page,
-  type TimeCursor,
-} from '../../common/pagination.js';
+import { identity } from 'es-toolkit';
+import { fetchPageByTime, type Page, type TimeCursor } from '../../common/pagination.js';
 import type { Database } from '../../db/database.js';
 import type { BlockedUser } from './blocks.schemas.js';
 
@@ -39,17 +35,6 @@ export async function deleteBlock(
     .execute();
 }
 
-export async function findBlockedUsers(
-  db: Database,
-  blockerId: string,
-  cursor: TimeCursor | undefined,
-): Promise<Page<BlockedUser>> {
-  const rows = await db
-    .selectFrom('blocks')
-    .innerJoin('users', 'users.id', 'blocks.blockedId')
-    .select(['id', 'displayName', 'blockedAt'])
-    .where('blockerId', '=', blockerId)
-    .$call((query) => paginateNewestFirst(query, ['blockedAt', 'id'], cursor, PAGE_SIZE))
-    .execute();
-  return createPage(rows, PAGE_SIZE, ({ blockedAt, id }) => ({ time: blockedAt, id }));
+export function findBlockedUsers(db: Database, blockerId: string, cursor: TimeCursor | undefined): Promise<Page<BlockedUser>> {
+  return fetchPageByTime(db.selectFrom('blocks').innerJoin('users', 'users.id', 'blocks.blockedId').select(['id', 'displayName', 'blockedAt']).where('blockerId', '=', blockerId), { sortColumns: ['blockedAt', 'id'], cursor, pageSize: PAGE_SIZE }, identity);
 }

@@ -1,6 +1,6 @@
 import { ApiError } from '../../common/apiError.js';
 import type { Database } from '../../db/database.js';
-import { runWithUserLock } from '../users/users.service.js';
+import { runWithUserLock } from '../users/userLock.js';
 import { insertBlock } from './blocks.repository.js';
 
 export async function blockUser(db: Database, blockerId: string, blockedId: string): Promise<void> {

@@ -1,8 +1,17 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import {
+  sql,
+  type Insertable,
+  type Selectable,
+  type SelectQueryBuilder,
+  type Updateable,
+} from 'kysely';
 import type { Database } from '../../db/database.js';
-import type { DB } from '../../db/tables.js';
+import type { Cases, DB } from '../../db/tables.js';
 import { toCase, type CaseRow } from './cases.mapper.js';
 import type { Case } from './cases.schemas.js';
+
+export type StoredCase = Selectable<Cases>;
+export type CaseChanges = Updateable<Cases>;
 
 /** Starts a query for the rows that `toCase` reads, of any status. */
 export function selectCases(db: Database): SelectQueryBuilder<DB, 'cases', CaseRow> {
@@ -51,6 +60,48 @@ export async function isReferencedByUser(
     .select('caseId')
     .where((eb) => eb.and({ caseId, ownerId: userId }));
   return (await save.union(mark).union(stop).executeTakeFirst()) !== undefined;
+}
+
+export function findCaseForUpdate(
+  transaction: Database,
+  caseId: string,
+): Promise<StoredCase | undefined> {
+  return transaction
+    .selectFrom('cases')
+    .selectAll()
+    .where('id', '=', caseId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+/** Returns the id, or undefined if a case already has it. */
+export async function insertCase(
+  db: Database,
+  values: Insertable<Cases>,
+): Promise<string | undefined> {
+  const row = await db
+    .insertInto('cases')
+    .values(values)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return row?.id;
+}
+
+export async function insertCases(db: Database, cases: Insertable<Cases>[]): Promise<void> {
+  if (cases.length > 0) await db.insertInto('cases').values(cases).execute();
+}
+
+export async function updateCase(
+  db: Database,
+  caseId: string,
+  changes: CaseChanges,
+): Promise<void> {
+  await db.updateTable('cases').set(changes).where('id', '=', caseId).execute();
+}
+
+export async function deleteCase(db: Database, caseId: string): Promise<void> {
+  await db.deleteFrom('cases').where('id', '=', caseId).execute();
 }
 
 export async function deleteUnapprovedCases(db: Database, authorId: string): Promise<void> {

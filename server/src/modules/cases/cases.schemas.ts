@@ -9,8 +9,6 @@ import {
 } from '../../common/schemas.js';
 import { COVER_SCENES_BY_CATEGORY } from './coverScenes.js';
 
-export const MAX_ACCESS_DISTANCE_M = 2000;
-
 export const categorySchema = nameSchema(
   'Category',
   z.enum(['haunting', 'ghost_lore', 'cryptid', 'uap', 'strange_story', 'odd_history']),

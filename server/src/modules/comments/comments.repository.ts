@@ -1,5 +1,7 @@
+import { identity } from 'es-toolkit';
 import type { Insertable, Selectable, SelectQueryBuilder, Updateable } from 'kysely';
-import { createPage, paginateNewestFirst, type TimeCursor } from '../../common/pagination.js';
+import { countRows } from '../../common/countRows.js';
+import { fetchPageByTime, type TimeCursor } from '../../common/pagination.js';
 import type { Database } from '../../db/database.js';
 import type { Comments, DB } from '../../db/tables.js';
 import type { Comment, CommentPage } from './comments.schemas.js';
@@ -50,27 +52,16 @@ export async function findVisibleComments(
   cursor: TimeCursor | undefined,
 ): Promise<CommentPage> {
   const query = selectVisibleComments(db, viewerId).where('caseId', '=', caseId);
-  const rows = await paginateNewestFirst(
+  const page = await fetchPageByTime(
     query,
-    ['comments.createdAt', 'comments.id'],
-    cursor,
-    PAGE_SIZE,
-  ).execute();
-  const { totalCount } = await query
-    .clearSelect()
-    .select((eb) => eb.fn.countAll<number>().as('totalCount'))
-    .executeTakeFirstOrThrow();
-  const page = createPage(rows, PAGE_SIZE, ({ createdAt, id }) => ({ time: createdAt, id }));
-  return { ...page, totalCount };
+    { sortColumns: ['comments.createdAt', 'comments.id'], cursor, pageSize: PAGE_SIZE },
+    identity,
+  );
+  return { ...page, totalCount: await countRows(query) };
 }
 
-export async function countCommentsByAuthor(db: Database, authorId: string): Promise<number> {
-  const { count } = await db
-    .selectFrom('comments')
-    .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where('authorId', '=', authorId)
-    .executeTakeFirstOrThrow();
-  return count;
+export function countCommentsByAuthor(db: Database, authorId: string): Promise<number> {
+  return countRows(db.selectFrom('comments').where('authorId', '=', authorId));
 }
 
 /** Does nothing if a comment already has the id. */

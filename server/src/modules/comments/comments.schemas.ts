@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { nameSchema } from '../../common/namedSchemas.js';
+import { createPageSchema } from '../../common/pagination.js';
 import { createTextSchema, idSchema, timestampSchema } from '../../common/schemas.js';
 
 export const commentSchema = nameSchema(
@@ -18,9 +19,7 @@ export const commentSchema = nameSchema(
 
 export const commentPageSchema = nameSchema(
   'CommentPage',
-  z.object({
-    items: z.array(commentSchema),
-    nextCursor: z.string().nullable(),
+  createPageSchema(commentSchema).extend({
     totalCount: z.int().describe('The number of comments that the caller can see, on all pages.'),
   }),
 );

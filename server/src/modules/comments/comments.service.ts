@@ -5,10 +5,9 @@ import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { recordAchievementProgress } from '../achievements/achievements.service.js';
 import { getApprovedCase, getVisibleCase } from '../cases/cases.service.js';
-import { runAsContributor } from '../moderation/suspensions.service.js';
 import { hasFlaggedWords } from '../moderation/wordFilter.js';
+import { runAsContributor, runWithUserLock } from '../users/userLock.js';
 import type { User } from '../users/users.schemas.js';
-import { runWithUserLock } from '../users/users.service.js';
 import {
   countCommentsByAuthor,
   deleteComment,

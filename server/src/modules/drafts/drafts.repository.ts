@@ -1,4 +1,5 @@
 import { sql, type Insertable, type Selectable } from 'kysely';
+import { countRows } from '../../common/countRows.js';
 import type { Database } from '../../db/database.js';
 import type { CaseDrafts, ImportedRows } from '../../db/tables.js';
 import type { DraftListQuery } from './drafts.schemas.js';
@@ -39,12 +40,7 @@ export function findDraft(db: Database, draftId: string): Promise<DraftRow | und
 }
 
 export async function hasImportedRow(db: Database, rowId: string): Promise<boolean> {
-  const row = await db
-    .selectFrom('importedRows')
-    .select('id')
-    .where('id', '=', rowId)
-    .executeTakeFirst();
-  return row !== undefined;
+  return (await countRows(db.selectFrom('importedRows').where('id', '=', rowId))) > 0;
 }
 
 export async function insertDrafts(db: Database, drafts: Insertable<CaseDrafts>[]): Promise<void> {

@@ -3,13 +3,13 @@ import { ApiError } from '../../common/apiError.js';
 import { createPage, type Page } from '../../common/pagination.js';
 import type { Database } from '../../db/database.js';
 import type { CaseDrafts } from '../../db/tables.js';
+import { updateCase } from '../cases/cases.repository.js';
 import type { Case } from '../cases/cases.schemas.js';
 import { getApprovedCase } from '../cases/cases.service.js';
 import { recordModerationAction } from '../moderation/actionLog.repository.js';
 import { getLocality } from '../places/places.service.js';
 import { createCaseFromForm } from '../submissions/caseForm.service.js';
 import { findPossibleDuplicates } from '../submissions/duplicates.repository.js';
-import { updateCase } from '../submissions/submissions.repository.js';
 import {
   deleteDraft,
   findDraft,

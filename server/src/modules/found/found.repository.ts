@@ -1,10 +1,5 @@
 import { countRows } from '../../common/countRows.js';
-import {
-  createPage,
-  paginateNewestFirst,
-  type Page,
-  type TimeCursor,
-} from '../../common/pagination.js';
+import { fetchPageByTime, type Page, type TimeCursor } from '../../common/pagination.js';
 import type { Database } from '../../db/database.js';
 import type { FoundMarks } from '../../db/tables.js';
 import { toCase } from '../cases/cases.mapper.js';
@@ -35,17 +30,17 @@ export function countFoundMarks(db: Database, userId: string): Promise<number> {
   return countRows(db.selectFrom('foundMarks').where('userId', '=', userId));
 }
 
-export async function findFoundMarks(
+export function findFoundMarks(
   db: Database,
   userId: string,
   cursor: TimeCursor | undefined,
 ): Promise<Page<FoundMark>> {
-  const rows = await selectCases(db)
-    .innerJoin('foundMarks', 'foundMarks.caseId', 'cases.id')
-    .select('foundAt')
-    .where('foundMarks.userId', '=', userId)
-    .$call((query) => paginateNewestFirst(query, ['foundAt', 'caseId'], cursor, PAGE_SIZE))
-    .execute();
-  const marks = rows.map((row) => ({ caseId: row.id, foundAt: row.foundAt, case: toCase(row) }));
-  return createPage(marks, PAGE_SIZE, ({ foundAt, caseId }) => ({ time: foundAt, id: caseId }));
+  return fetchPageByTime(
+    selectCases(db)
+      .innerJoin('foundMarks', 'foundMarks.caseId', 'cases.id')
+      .select('foundAt')
+      .where('foundMarks.userId', '=', userId),
+    { sortColumns: ['foundAt', 'caseId'], cursor, pageSize: PAGE_SIZE },
+    (row) => ({ caseId: row.id, foundAt: row.foundAt, case: toCase(row) }),
+  );
 }

@@ -6,7 +6,7 @@ import { recordAchievementProgress } from '../achievements/achievements.service.
 import { getAccessPoint } from '../cases/accessPoint.js';
 import type { Case } from '../cases/cases.schemas.js';
 import { assertCaseVisible, getEverApprovedCase } from '../cases/cases.service.js';
-import { runWithUserLock } from '../users/users.service.js';
+import { runWithUserLock } from '../users/userLock.js';
 import { countFoundMarks, findFoundTime, insertFoundMark } from './found.repository.js';
 import type { FoundMark, FoundMarkInput } from './found.schemas.js';
 

@@ -1,6 +1,5 @@
-import { sql, type Insertable } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../db/database.js';
-import type { Cases } from '../../db/tables.js';
 import { DUPLICATE_RADIUS_M } from '../submissions/duplicates.repository.js';
 import type { ValidRow } from './importPlan.js';
 
@@ -70,10 +69,6 @@ export async function insertImportedRows(
     rowNumber,
   }));
   await db.insertInto('importedRows').values(values).execute();
-}
-
-export async function insertCases(db: Database, cases: Insertable<Cases>[]): Promise<void> {
-  if (cases.length > 0) await db.insertInto('cases').values(cases).execute();
 }
 
 /** Updates the planner's statistics, and merges the pending lists of the search indexes. */

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { getDistanceM } from '../../common/geo.js';
 import {
   createTextSchema,
   idSchema,
@@ -7,12 +6,12 @@ import {
   longitudeSchema,
   timestampInputSchema,
 } from '../../common/schemas.js';
+import { getAccessDistanceM, MAX_ACCESS_DISTANCE_M } from '../cases/accessPoint.js';
 import {
   accessTypeSchema,
   caseTextSchemas,
   categorySchema,
   coverSceneSchema,
-  MAX_ACCESS_DISTANCE_M,
   verificationSchema,
 } from '../cases/cases.schemas.js';
 import { caseFormSchema } from '../submissions/submissions.schemas.js';
@@ -59,8 +58,7 @@ export const optionalFieldsSchema = z
   .partial();
 
 export const publishableCaseSchema = caseFormSchema.refine(
-  (form) =>
-    getDistanceM(form, { lat: form.accessLat, lng: form.accessLng }) <= MAX_ACCESS_DISTANCE_M,
+  (form) => getAccessDistanceM(form) <= MAX_ACCESS_DISTANCE_M,
   `the access point is more than ${MAX_ACCESS_DISTANCE_M} m from the case point`,
 );
 

@@ -2,10 +2,11 @@ import type { Insertable } from 'kysely';
 import { splitIntoBatches } from '../../db/batches.js';
 import type { Database } from '../../db/database.js';
 import type { CaseDrafts, Cases } from '../../db/tables.js';
+import { insertCases } from '../cases/cases.repository.js';
 import { insertDrafts } from '../drafts/drafts.repository.js';
 import { getLocality } from '../places/places.service.js';
 import type { ValidRow } from './importPlan.js';
-import { insertCases, insertImportedRows } from './imports.repository.js';
+import { insertImportedRows } from './imports.repository.js';
 
 export async function writeRows(
   transaction: Database,

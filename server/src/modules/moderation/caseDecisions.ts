@@ -1,9 +1,9 @@
 import { ApiError } from '../../common/apiError.js';
 import type { Database } from '../../db/database.js';
 import type { CaseStatus, ModerationActionType } from '../../db/tables.js';
+import type { CaseChanges, StoredCase } from '../cases/cases.repository.js';
 import { deleteCaseReports } from '../reports/reports.repository.js';
 import { updateCaseFromForm } from '../submissions/caseForm.service.js';
-import type { CaseChanges, StoredCase } from '../submissions/submissions.repository.js';
 import type { User } from '../users/users.schemas.js';
 import type { Approval, CaseEdit, Rejection } from './moderation.schemas.js';
 

@@ -1,16 +1,12 @@
 import { ApiError } from '../../common/apiError.js';
 import type { Database } from '../../db/database.js';
 import { recordAchievementProgress } from '../achievements/achievements.service.js';
+import { findCaseForUpdate, updateCase, type StoredCase } from '../cases/cases.repository.js';
 import type { Case } from '../cases/cases.schemas.js';
 import { createCaseNotFoundError, getVisibleCase } from '../cases/cases.service.js';
 import { findCaseReports } from '../reports/reports.repository.js';
 import { findPossibleDuplicates } from '../submissions/duplicates.repository.js';
-import {
-  countSubmissions,
-  findCaseForUpdate,
-  updateCase,
-  type StoredCase,
-} from '../submissions/submissions.repository.js';
+import { countSubmissions } from '../submissions/submissions.repository.js';
 import { findUserForUpdate } from '../users/users.repository.js';
 import type { User } from '../users/users.schemas.js';
 import { recordModerationAction } from './actionLog.repository.js';

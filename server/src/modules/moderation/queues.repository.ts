@@ -1,7 +1,7 @@
-import { sql, type NotNull, type SqlBool } from 'kysely';
+import { sql, type NotNull } from 'kysely';
 import {
   createPage,
-  paginateNewestFirst,
+  fetchPageByTime,
   type Page,
   type TimeCursor,
 } from '../../common/pagination.js';
@@ -37,20 +37,15 @@ export function countQueueItems(db: Database): Promise<QueueCounts> {
 }
 
 /** Oldest first, so that no author waits behind later ones. */
-export async function findCasesByStatus(
+export function findCasesByStatus(
   db: Database,
   { status, cursor }: CaseQueueQuery,
 ): Promise<Page<Case>> {
-  const rows = await selectCases(db)
-    .where('status', '=', status)
-    .$if(cursor !== undefined, (query) =>
-      query.where(sql<SqlBool>`(created_at, id) > (${cursor?.time}, ${cursor?.id})`),
-    )
-    .orderBy('createdAt')
-    .orderBy('id')
-    .limit(PAGE_SIZE + 1)
-    .execute();
-  return createPage(rows.map(toCase), PAGE_SIZE, ({ createdAt, id }) => ({ time: createdAt, id }));
+  return fetchPageByTime(
+    selectCases(db).where('status', '=', status),
+    { sortColumns: ['createdAt', 'id'], direction: 'asc', cursor, pageSize: PAGE_SIZE },
+    toCase,
+  );
 }
 
 /** Urgent cases first, then oldest first. */
@@ -87,11 +82,11 @@ export async function findReportedCases(
   }));
 }
 
-export async function findReportedComments(
+export function findReportedComments(
   db: Database,
   cursor: TimeCursor | undefined,
 ): Promise<Page<ReportedComment>> {
-  const rows = await selectComments(db)
+  const query = selectComments(db)
     .innerJoin('cases', 'cases.id', 'comments.caseId')
     .select([
       'cases.title as caseTitle',
@@ -102,11 +97,12 @@ export async function findReportedComments(
       )`.as('reasons'),
     ])
     .where('queuedAt', 'is not', null)
-    .$narrowType<{ queuedAt: NotNull }>()
-    .$call((query) => paginateNewestFirst(query, ['queuedAt', 'comments.id'], cursor, PAGE_SIZE))
-    .execute();
-  const comments = rows.map((row) => ({ ...row, isFlagged: hasFlaggedWords(row.text) }));
-  return createPage(comments, PAGE_SIZE, ({ queuedAt, id }) => ({ time: queuedAt, id }));
+    .$narrowType<{ queuedAt: NotNull }>();
+  return fetchPageByTime(
+    query,
+    { sortColumns: ['queuedAt', 'comments.id'], cursor, pageSize: PAGE_SIZE },
+    (row) => ({ ...row, isFlagged: hasFlaggedWords(row.text) }),
+  );
 }
 
 /** Reads in one statement, so that `revision` is that of the returned text. */

@@ -1,21 +1,7 @@
 import { ApiError } from '../../common/apiError.js';
 import type { Database } from '../../db/database.js';
 import { findUserForUpdate, updateUser } from '../users/users.repository.js';
-import type { User } from '../users/users.schemas.js';
-import { runWithUserLock } from '../users/users.service.js';
 import { recordModerationAction } from './actionLog.repository.js';
-
-/** `runWithUserLock` for posting and reporting, which a suspended user may not do. */
-export function runAsContributor<Result>(
-  db: Database,
-  userId: string,
-  action: (transaction: Database, user: User) => Promise<Result>,
-): Promise<Result> {
-  return runWithUserLock(db, userId, (transaction, user) => {
-    if (user.isSuspended) throw new ApiError('account_suspended', 'The caller is suspended');
-    return action(transaction, user);
-  });
-}
 
 export function setSuspension(
   db: Database,

@@ -1,8 +1,9 @@
+import { DAY_MS } from '../../common/durations.js';
 import type { Dependencies } from '../../dependencies.js';
 import { deletePhotoFiles } from './photoFiles.js';
 import { deletePhoto, findOrphanedPhotoIds, orphanUnattachedPhotos } from './photos.repository.js';
 
-const UNATTACHED_PHOTO_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const UNATTACHED_PHOTO_LIFETIME_MS = DAY_MS;
 
 export async function deleteExpiredPhotos(dependencies: Dependencies): Promise<void> {
   const createdBefore = new Date(Date.now() - UNATTACHED_PHOTO_LIFETIME_MS);

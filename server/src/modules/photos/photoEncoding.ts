@@ -13,7 +13,7 @@ sharp.cache(false);
 /** Returns upright JPEGs with no metadata. */
 export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
   try {
-    await checkImageHeader(upload);
+    await assertSupportedImage(upload);
     const full = await encodeJpeg(upload, FULL_SIZE_PX);
     return { full, thumbnail: await encodeJpeg(full, THUMBNAIL_SIZE_PX) };
   } catch (error) {
@@ -21,7 +21,7 @@ export async function encodePhoto(upload: Buffer): Promise<EncodedPhoto> {
   }
 }
 
-async function checkImageHeader(upload: Buffer): Promise<void> {
+async function assertSupportedImage(upload: Buffer): Promise<void> {
   const { format, width, height } = await sharp(upload, { limitInputPixels: false }).metadata();
   if (!SUPPORTED_FORMATS.includes(format)) throw createInvalidPhotoError();
   if (width * height > MAX_PIXEL_COUNT) {

@@ -3,7 +3,7 @@ import { ApiError } from '../../common/apiError.js';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { getPhotoUrl } from '../cases/cases.mapper.js';
-import { runAsContributor } from '../moderation/suspensions.service.js';
+import { runAsContributor } from '../users/userLock.js';
 import type { User } from '../users/users.schemas.js';
 import { deleteOrphanedPhotos } from './photoCleanup.service.js';
 import { encodePhoto } from './photoEncoding.js';

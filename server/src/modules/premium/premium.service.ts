@@ -2,9 +2,9 @@ import { ApiError } from '../../common/apiError.js';
 import { DAY_MS } from '../../common/durations.js';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
+import { createAccountDeletedError, runWithUserLock } from '../users/userLock.js';
 import { updateUser } from '../users/users.repository.js';
 import type { User } from '../users/users.schemas.js';
-import { createAccountDeletedError, runWithUserLock } from '../users/users.service.js';
 import {
   lockSubscription,
   lockUsers,

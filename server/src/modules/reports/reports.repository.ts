@@ -1,4 +1,5 @@
 import type { Insertable } from 'kysely';
+import { countRows } from '../../common/countRows.js';
 import type { Database } from '../../db/database.js';
 import type { CaseReports, CommentReports } from '../../db/tables.js';
 import type { CaseReport } from './reports.schemas.js';
@@ -17,13 +18,10 @@ export async function insertCommentReport(
   return row !== undefined;
 }
 
-export async function countCommentReports(db: Database, commentId: string): Promise<number> {
-  const { count } = await db
-    .selectFrom('commentReports')
-    .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where((eb) => eb.and({ commentId, isCleared: false }))
-    .executeTakeFirstOrThrow();
-  return count;
+export function countCommentReports(db: Database, commentId: string): Promise<number> {
+  return countRows(
+    db.selectFrom('commentReports').where((eb) => eb.and({ commentId, isCleared: false })),
+  );
 }
 
 export async function clearCommentReports(db: Database, commentId: string): Promise<void> {

@@ -3,7 +3,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { getApprovedCase } from '../cases/cases.service.js';
 import { updateComment } from '../comments/comments.repository.js';
 import { lockComment } from '../comments/comments.service.js';
-import { runAsContributor } from '../moderation/suspensions.service.js';
+import { runAsContributor } from '../users/userLock.js';
 import {
   countCommentReports,
   insertCommentReport,

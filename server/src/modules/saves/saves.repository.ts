@@ -1,9 +1,4 @@
-import {
-  createPage,
-  paginateNewestFirst,
-  type Page,
-  type TimeCursor,
-} from '../../common/pagination.js';
+import { fetchPageByTime, type Page, type TimeCursor } from '../../common/pagination.js';
 import type { Database } from '../../db/database.js';
 import { toCase } from '../cases/cases.mapper.js';
 import { selectCases } from '../cases/cases.repository.js';
@@ -31,24 +26,17 @@ export async function deleteSave(db: Database, userId: string, caseId: string): 
     .execute();
 }
 
-export async function findSavedCases(
+export function findSavedCases(
   db: Database,
   userId: string,
   cursor: TimeCursor | undefined,
 ): Promise<Page<SavedCase>> {
-  const rows = await selectCases(db)
-    .innerJoin('savedCases', 'savedCases.caseId', 'cases.id')
-    .select('savedAt')
-    .where('savedCases.userId', '=', userId)
-    .$call((query) => paginateNewestFirst(query, ['savedAt', 'caseId'], cursor, PAGE_SIZE))
-    .execute();
-  const savedCases = rows.map((row) => ({
-    caseId: row.id,
-    savedAt: row.savedAt,
-    case: toCase(row),
-  }));
-  return createPage(savedCases, PAGE_SIZE, ({ savedAt, caseId }) => ({
-    time: savedAt,
-    id: caseId,
-  }));
+  return fetchPageByTime(
+    selectCases(db)
+      .innerJoin('savedCases', 'savedCases.caseId', 'cases.id')
+      .select('savedAt')
+      .where('savedCases.userId', '=', userId),
+    { sortColumns: ['savedAt', 'caseId'], cursor, pageSize: PAGE_SIZE },
+    (row) => ({ caseId: row.id, savedAt: row.savedAt, case: toCase(row) }),
+  );
 }

@@ -1,6 +1,6 @@
 import type { Database } from '../../db/database.js';
 import { assertCaseVisible, getEverApprovedCase } from '../cases/cases.service.js';
-import { runWithUserLock } from '../users/users.service.js';
+import { runWithUserLock } from '../users/userLock.js';
 import { upsertSave } from './saves.repository.js';
 import type { SavedCase } from './saves.schemas.js';
 

@@ -1,12 +1,11 @@
 import type { Insertable } from 'kysely';
 import { ApiError } from '../../common/apiError.js';
-import { getDistanceM } from '../../common/geo.js';
 import type { Database } from '../../db/database.js';
 import type { Cases } from '../../db/tables.js';
-import { MAX_ACCESS_DISTANCE_M } from '../cases/cases.schemas.js';
+import { getAccessDistanceM, MAX_ACCESS_DISTANCE_M } from '../cases/accessPoint.js';
+import { insertCase, updateCase, type StoredCase } from '../cases/cases.repository.js';
 import { setCasePhotos } from '../photos/photos.service.js';
 import { getLocality } from '../places/places.service.js';
-import { insertCase, updateCase, type StoredCase } from './submissions.repository.js';
 import type { CaseForm } from './submissions.schemas.js';
 
 type FormColumns = Pick<StoredCase, keyof CaseForm>;
@@ -19,7 +18,7 @@ export async function createCaseFromForm(
   userId: string,
   otherColumns: OtherColumns,
 ): Promise<string> {
-  checkAccessDistance(form);
+  assertWithinAccessDistance(form);
   const caseId = await insertCase(transaction, {
     ...toFormColumns(form),
     ...otherColumns,
@@ -37,7 +36,7 @@ export async function updateCaseFromForm(
   form: CaseForm,
   userId: string,
 ): Promise<void> {
-  checkAccessDistance(form);
+  assertWithinAccessDistance(form);
   await setCasePhotos(transaction, stored.id, form.photoIds, userId);
   const hasPointMoved = form.lat !== stored.lat || form.lng !== stored.lng;
   const hasAccessPointMoved =
@@ -55,8 +54,8 @@ function toFormColumns(form: CaseForm): FormColumns {
   return { ...form, accessType: form.accessType ?? null, safetyNote: form.safetyNote || null };
 }
 
-function checkAccessDistance(form: CaseForm): void {
-  const distanceM = getDistanceM(form, { lat: form.accessLat, lng: form.accessLng });
+function assertWithinAccessDistance(form: CaseForm): void {
+  const distanceM = getAccessDistanceM(form);
   if (distanceM > MAX_ACCESS_DISTANCE_M) {
     throw new ApiError(
       'access_point_too_far',

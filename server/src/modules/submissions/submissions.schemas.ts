@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { nameSchema } from '../../common/namedSchemas.js';
+import { createPageSchema } from '../../common/pagination.js';
 import {
+  createIdListSchema,
   idSchema,
   latitudeParamSchema,
   latitudeSchema,
@@ -32,11 +34,7 @@ export const caseFormSchema = nameSchema(
     accessNote: caseTextSchemas.accessNote.default(''),
     accessType: accessTypeSchema.nullish(),
     safetyNote: caseTextSchemas.safetyNote.nullish(),
-    photoIds: z
-      .array(idSchema)
-      .max(MAX_PHOTO_COUNT)
-      .refine((ids) => new Set(ids).size === ids.length, 'must not repeat an id')
-      .default([]),
+    photoIds: createIdListSchema(MAX_PHOTO_COUNT).default([]),
   }),
 );
 
@@ -44,9 +42,7 @@ export const newSubmissionSchema = z.object({ id: idSchema.optional(), ...caseFo
 
 export const submissionPageSchema = nameSchema(
   'SubmissionPage',
-  z.object({
-    items: z.array(caseSchema),
-    nextCursor: z.string().nullable(),
+  createPageSchema(caseSchema).extend({
     pendingCount: z.int(),
     maxPendingCount: z.int(),
   }),

@@ -2,19 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '../../common/apiError.js';
 import type { TimeCursor } from '../../common/pagination.js';
 import type { Database } from '../../db/database.js';
-import type { Case } from '../cases/cases.schemas.js';
-import { createCaseNotFoundError, getVisibleCase } from '../cases/cases.service.js';
-import { runAsContributor } from '../moderation/suspensions.service.js';
-import { runWithUserLock } from '../users/users.service.js';
-import { createCaseFromForm, updateCaseFromForm } from './caseForm.service.js';
 import {
-  countSubmissions,
   deleteCase,
   findCaseForUpdate,
-  findSubmissions,
   updateCase,
   type StoredCase,
-} from './submissions.repository.js';
+} from '../cases/cases.repository.js';
+import type { Case } from '../cases/cases.schemas.js';
+import { createCaseNotFoundError, getVisibleCase } from '../cases/cases.service.js';
+import { runAsContributor, runWithUserLock } from '../users/userLock.js';
+import { createCaseFromForm, updateCaseFromForm } from './caseForm.service.js';
+import { countSubmissions, findSubmissions } from './submissions.repository.js';
 import {
   MAX_PENDING_COUNT,
   type CaseForm,
@@ -42,7 +40,7 @@ export function submitCase(
   return runAsContributor(db, authorId, async (transaction, author) => {
     const stored = await findCaseForUpdate(transaction, id);
     if (stored?.authorId !== authorId) {
-      await checkPendingQuota(transaction, authorId);
+      await assertBelowPendingLimit(transaction, authorId);
       await createCaseFromForm(transaction, form, authorId, { id, authorId, source: 'submitted' });
     } else if (stored.status === 'pending') {
       // After a lost reply, the author may have edited the form before sending it again.
@@ -63,7 +61,7 @@ export function editSubmission(
     const stored = await lockEditableSubmission(transaction, authorId, caseId);
     await updateCaseFromForm(transaction, stored, form, authorId);
     if (stored.status === 'rejected') {
-      await checkPendingQuota(transaction, authorId);
+      await assertBelowPendingLimit(transaction, authorId);
       await updateCase(transaction, caseId, {
         status: 'pending',
         rejectReason: null,
@@ -94,7 +92,7 @@ async function lockEditableSubmission(
   return stored;
 }
 
-async function checkPendingQuota(transaction: Database, authorId: string): Promise<void> {
+async function assertBelowPendingLimit(transaction: Database, authorId: string): Promise<void> {
   if ((await countSubmissions(transaction, authorId, 'pending')) >= MAX_PENDING_COUNT) {
     throw new ApiError(
       'pending_limit_reached',

@@ -8,8 +8,8 @@ import type { Case } from '../cases/cases.schemas.js';
 import { createCaseNotFoundError } from '../cases/cases.service.js';
 import { assertPremium } from '../premium/premium.service.js';
 import { getRateLimitedEngine } from '../routing/routing.service.js';
+import { runWithUserLock } from '../users/userLock.js';
 import type { User } from '../users/users.schemas.js';
-import { runWithUserLock } from '../users/users.service.js';
 import { assertWithinFreeStopLimit, assertWithinFreeTripLimit } from './freeLimits.js';
 import { resolveTripRoute } from './tripRoute.service.js';
 import {

@@ -1,11 +1,7 @@
+import { identity } from 'es-toolkit';
 import { sql, type Selectable, type SelectQueryBuilder } from 'kysely';
 import { countRows } from '../../common/countRows.js';
-import {
-  createPage,
-  paginateNewestFirst,
-  type Page,
-  type TimeCursor,
-} from '../../common/pagination.js';
+import { fetchPageByTime, type Page, type TimeCursor } from '../../common/pagination.js';
 import type { Database } from '../../db/database.js';
 import type { DB, Trips } from '../../db/tables.js';
 import { findCasesById } from '../cases/cases.repository.js';
@@ -39,11 +35,12 @@ export async function findTrips(
   ownerId: string,
   cursor: TimeCursor | undefined,
 ): Promise<Page<TripRecord>> {
-  const rows = await selectTrips(db, ownerId)
-    .$call((query) => paginateNewestFirst(query, ['updatedAt', 'id'], cursor, PAGE_SIZE))
-    .execute();
-  const records = await toTripRecords(db, rows);
-  return createPage(records, PAGE_SIZE, ({ updatedAt, id }) => ({ time: updatedAt, id }));
+  const page = await fetchPageByTime(
+    selectTrips(db, ownerId),
+    { sortColumns: ['updatedAt', 'id'], cursor, pageSize: PAGE_SIZE },
+    identity,
+  );
+  return { ...page, items: await toTripRecords(db, page.items) };
 }
 
 export function countTrips(db: Database, ownerId: string): Promise<number> {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { nameSchema } from '../../common/namedSchemas.js';
 import {
   coordinatesSchema,
+  createIdListSchema,
   createListParamSchema,
   createNumberParamSchema,
   createTextSchema,
@@ -20,11 +21,6 @@ const versionSchema = z
   .int32()
   .min(1)
   .describe('The version of the trip that the edit is based on.');
-
-const stopIdsSchema = z
-  .array(idSchema)
-  .max(MAX_TRIP_STOPS)
-  .refine((ids) => new Set(ids).size === ids.length, 'must not repeat a case');
 
 export const tripEndpointSchema = nameSchema(
   'TripEndpoint',
@@ -74,7 +70,7 @@ export const tripSchema = nameSchema(
 export const tripCreateSchema = z.object({
   id: idSchema.optional(),
   name: tripNameSchema,
-  stopIds: stopIdsSchema.optional(),
+  stopIds: createIdListSchema(MAX_TRIP_STOPS).optional(),
   origin: tripEndpointSchema.nullish(),
   destination: tripEndpointSchema.nullish(),
 });
