@@ -45,6 +45,26 @@ describe('POST /cases/:id/comments', () => {
     expect((await listComments(caseId)).totalCount).toBe(1);
   });
 
+  it('answers a retry although the case was unpublished since', async () => {
+    const author = await createTestUser(db);
+    const { id: caseId } = await createTestCase(db, { status: 'unpublished' });
+    const { id, text } = await createTestComment(db, { authorId: author.id, caseId });
+
+    const response = await postComment(author, { id, text }, caseId);
+
+    expect(response.body.id).toBe(id);
+  });
+
+  it('answers a retry of the last comment that the hourly limit allows', async () => {
+    const author = await createTestUser(db);
+    const responses = await Promise.all(range(30).map(() => postComment(author, { text: 'Boo' })));
+    const { id, text, caseId } = responses[29].body;
+
+    const response = await postComment(author, { id, text }, caseId);
+
+    expect(response.status).toBe(201);
+  });
+
   it("returns 409 for the id of another user's comment", async () => {
     const { id, text, caseId } = await createTestComment(db);
 
@@ -99,6 +119,18 @@ describe('GET /cases/:id/comments', () => {
 
     expect((await listComments(caseId, author)).items).toMatchObject([{ hidden: true }]);
     expect((await listComments(caseId, await createTestUser(db))).items).toEqual([]);
+  });
+});
+
+describe('DELETE /comments/:id', () => {
+  it('answers a retry with 204', async () => {
+    const author = await createTestUser(db);
+    const { id } = await createTestComment(db, { authorId: author.id });
+    await api.delete(`/comments/${id}`).set(author.headers);
+
+    const response = await api.delete(`/comments/${id}`).set(author.headers);
+
+    expect(response.status).toBe(204);
   });
 });
 

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { seedCatalog } from '../../src/modules/catalog/catalog.service.js';
 import { buildCaseForm, type TestUser } from '../support/community.js';
 import {
   createTestCase,
@@ -147,6 +148,28 @@ describe('changing a published case', () => {
     await decideCase(id, 'republish');
 
     expect(await listPins()).toMatchObject([{ id }]);
+  });
+
+  it('closing a report does not exempt the case from seeding', async () => {
+    const { id } = await createTestCase(db, { source: 'bundled' });
+    await reportCase(id, 'other');
+    const { reports } = await getAsModerator(`/moderation/cases/${id}`);
+
+    await decideCase(id, 'close-reports', { reportIds: [reports[0].id] }).expect(200);
+
+    expect(await seedCatalog(db, [])).toMatchObject({ withdrawnCount: 1 });
+  });
+
+  it('closing a report succeeds after its reporter retried it', async () => {
+    const { id } = await createTestCase(db);
+    const reporter = await createTestUser(db);
+    await reportCase(id, 'other', reporter);
+    const { reports } = await getAsModerator(`/moderation/cases/${id}`);
+    await reportCase(id, 'other', reporter);
+
+    const response = await decideCase(id, 'close-reports', { reportIds: [reports[0].id] });
+
+    expect(response.status).toBe(200);
   });
 
   it('closing reports leaves open one made during the review', async () => {

@@ -9,6 +9,7 @@ vi.mock('node:fs/promises', { spy: true });
 
 const { api, db, dependencies } = await setUpTestServer({ settings: { LOG_LEVEL: 'silent' } });
 
+const fileSystem = await vi.importActual<{ writeFile: typeof writeFile }>('node:fs/promises');
 const JPEG = await createTestImage(400, 300).jpeg().toBuffer();
 
 async function uploadAndDownload(content: Buffer, pathSuffix = '') {
@@ -95,7 +96,6 @@ describe('POST /photos', () => {
   it.each(['ENOSPC', 'EROFS'])(
     'leaves no file or row when the second write fails with %s',
     async (code) => {
-      const fileSystem = await vi.importActual<{ writeFile: typeof writeFile }>('node:fs/promises');
       vi.mocked(writeFile)
         .mockImplementationOnce(fileSystem.writeFile)
         .mockRejectedValueOnce({ code });
@@ -111,4 +111,17 @@ describe('POST /photos', () => {
       expect(await db.selectFrom('photos').selectAll().execute()).toEqual([]);
     },
   );
+
+  it('leaves no file when the account is deleted during the write', async () => {
+    const user = await createTestUser(db);
+    vi.mocked(writeFile).mockImplementationOnce(async (...args) => {
+      await api.delete('/me').set(user.headers);
+      await fileSystem.writeFile(...args);
+    });
+
+    const response = await postPhoto(api, user, JPEG);
+
+    expect(response.status).toBe(401);
+    expect(await listPhotoFiles()).toEqual([]);
+  });
 });

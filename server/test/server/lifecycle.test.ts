@@ -2,12 +2,12 @@ import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { startDatabaseProxy } from '../support/databaseProxy.js';
 import { createTestCase, createTestUser } from '../support/factories.js';
+import { BLOCKED_BACKENDS, waitForBlockedBackend } from '../support/locks.js';
 import { setUpTestServer, startExtraServer } from '../support/setUp.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { db, databaseUrl } = await setUpTestServer();
 
-const BLOCKED_BACKENDS = sql`pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
 const UNAVAILABLE = { status: 503, code: 'database_unavailable' };
 
 async function startProxiedServer() {
@@ -26,9 +26,7 @@ async function interruptSave(api, action) {
   await db.transaction().execute(async (transaction) => {
     await transaction.selectFrom('users').select('id').forUpdate().execute();
     pendingResponse = Promise.resolve(api.post('/saves').set(user.headers).send({ caseId }));
-    const findBlockedBackends = async () =>
-      (await sql`SELECT pid FROM ${BLOCKED_BACKENDS}`.execute(db)).rows;
-    await expect.poll(findBlockedBackends, { timeout: 30_000 }).toHaveLength(1);
+    await waitForBlockedBackend(db);
     await action();
   });
   return pendingResponse;

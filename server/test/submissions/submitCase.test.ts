@@ -43,6 +43,14 @@ describe('POST /cases', () => {
     });
   });
 
+  it('names no town for a point that is far from every town', async () => {
+    await createTestPlaces(db, [{ name: 'Adak', state: 'AK', lat: 51.88, lng: -176.66 }]);
+
+    const response = await submitCase(await createTestUser(db));
+
+    expect(response.body.locality).toBe('38.84° N, 82.14° W');
+  });
+
   it('ignores status and verification in the body', async () => {
     const author = await createTestUser(db);
 
@@ -166,6 +174,21 @@ describe('PUT /cases/:id', () => {
     });
   });
 
+  it("clears a moderator's verification and access check", async () => {
+    const author = await createTestUser(db);
+    await createTestCase(db, {
+      id: CASE_ID,
+      authorId: author.id,
+      status: 'pending',
+      verification: 'documented',
+      accessCheckedAt: new Date(),
+    });
+
+    const response = await editCase(author);
+
+    expect(response.body).toMatchObject({ verification: 'unverified', accessCheckedAt: null });
+  });
+
   it('edits a pending case at the pending limit', async () => {
     const author = await createTestUser(db);
     await createPendingCases(author, 4);
@@ -197,6 +220,16 @@ describe('PUT /cases/:id', () => {
 });
 
 describe('DELETE /cases/:id', () => {
+  it('answers a retry with 204', async () => {
+    const author = await createTestUser(db);
+    const [{ id }] = await createPendingCases(author, 1);
+    await api.delete(`/cases/${id}`).set(author.headers);
+
+    const response = await api.delete(`/cases/${id}`).set(author.headers);
+
+    expect(response.status).toBe(204);
+  });
+
   it.each([
     ['pending', 0],
     ['rejected', 0],

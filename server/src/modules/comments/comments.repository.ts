@@ -81,13 +81,11 @@ export async function updateComment(
   await db.updateTable('comments').set(changes).where('id', '=', commentId).execute();
 }
 
-/** Returns whether `authorId` had such a comment. */
-export async function deleteComment(db: Database, id: string, authorId: string): Promise<boolean> {
-  const { numDeletedRows } = await db
+export async function deleteComment(db: Database, id: string, authorId: string): Promise<void> {
+  await db
     .deleteFrom('comments')
     .where((eb) => eb.and({ id, authorId }))
-    .executeTakeFirst();
-  return numDeletedRows > 0;
+    .execute();
 }
 
 function selectVisibleComments(db: Database, viewerId: string | undefined): CommentQuery {

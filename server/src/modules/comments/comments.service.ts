@@ -37,6 +37,10 @@ export async function postComment(
   caseId: string,
   { id = randomUUID(), text }: NewComment,
 ): Promise<Comment> {
+  // A retry uses none of the limit, and succeeds whatever has changed since the first request.
+  const storedComment = await findComment(db, id);
+  if (storedComment?.authorId === authorId && storedComment.caseId === caseId) return storedComment;
+
   await rateLimiter.consume(COMMENT_LIMIT, authorId);
   const queuedAt = hasFlaggedWords(text) ? new Date() : null;
   return runAsContributor(db, authorId, async (transaction) => {
@@ -51,10 +55,11 @@ export async function postComment(
   });
 }
 
+/** Succeeds when the comment is already gone, so that a retry does too. */
 export function deleteOwnComment(db: Database, userId: string, commentId: string): Promise<void> {
   return runWithUserLock(db, userId, async (transaction) => {
-    const wasDeleted = await deleteComment(transaction, commentId, userId);
-    if (!wasDeleted) throw createCommentNotFoundError(commentId);
+    await deleteComment(transaction, commentId, userId);
+    if (await findComment(transaction, commentId)) throw createCommentNotFoundError(commentId);
     await recordCommentProgress(transaction, userId);
   });
 }

@@ -6,10 +6,11 @@ import type { CaseDrafts } from '../../db/tables.js';
 import { updateCase } from '../cases/cases.repository.js';
 import type { Case } from '../cases/cases.schemas.js';
 import { getApprovedCase } from '../cases/cases.service.js';
+import { getLocality } from '../cases/locality.js';
 import { recordModerationAction } from '../moderation/actionLog.repository.js';
-import { getLocality } from '../places/places.service.js';
 import { createCaseFromForm } from '../submissions/caseForm.service.js';
 import { findPossibleDuplicates } from '../submissions/duplicates.repository.js';
+import { runWithUserLock } from '../users/userLock.js';
 import {
   deleteDraft,
   findDraft,
@@ -46,7 +47,7 @@ export async function discardDraft(
   moderatorId: string,
   draftId: string,
 ): Promise<void> {
-  await db.transaction().execute(async (transaction) => {
+  await runWithUserLock(db, moderatorId, async (transaction) => {
     await dequeueDraft(transaction, draftId);
     await recordModerationAction(transaction, {
       type: 'discard_draft',
@@ -63,7 +64,7 @@ export function publishDraft(
   draftId: string,
   { verification, ...form }: DraftPublication,
 ): Promise<Case> {
-  return db.transaction().execute(async (transaction) => {
+  return runWithUserLock(db, moderatorId, async (transaction) => {
     const draft = await dequeueDraft(transaction, draftId);
     const caseId = await createCaseFromForm(transaction, form, moderatorId, {
       status: 'approved',

@@ -3,8 +3,8 @@ import { splitIntoBatches } from '../../db/batches.js';
 import type { Database } from '../../db/database.js';
 import type { CaseDrafts, Cases } from '../../db/tables.js';
 import { insertCases } from '../cases/cases.repository.js';
+import { getLocality } from '../cases/locality.js';
 import { insertDrafts } from '../drafts/drafts.repository.js';
-import { getLocality } from '../places/places.service.js';
 import type { ValidRow } from './importPlan.js';
 import { insertImportedRows } from './imports.repository.js';
 

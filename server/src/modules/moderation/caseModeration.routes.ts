@@ -33,7 +33,7 @@ function defineDecisionRoute<Body>({ createDecision, ...contract }: DecisionRout
     params: idParamsSchema,
     response: caseSchema,
     handler: ({ user, params, body }, { db }) =>
-      decideCase(db, user, params.id, createDecision(body)),
+      decideCase(db, user.id, params.id, createDecision(body)),
   });
 }
 

@@ -7,8 +7,8 @@ import { createCaseNotFoundError, getVisibleCase } from '../cases/cases.service.
 import { findCaseReports } from '../reports/reports.repository.js';
 import { findPossibleDuplicates } from '../submissions/duplicates.repository.js';
 import { countSubmissions } from '../submissions/submissions.repository.js';
+import { runWithUserLock } from '../users/userLock.js';
 import { findUserForUpdate } from '../users/users.repository.js';
-import type { User } from '../users/users.schemas.js';
 import { recordModerationAction } from './actionLog.repository.js';
 import type { CaseDecision } from './caseDecisions.js';
 import type { CaseReview } from './moderation.schemas.js';
@@ -30,11 +30,11 @@ export async function getCaseReview(db: Database, caseId: string): Promise<CaseR
 /** Applies and records `decision`. Of two conflicting decisions, the second gets 409. */
 export function decideCase(
   db: Database,
-  moderator: User,
+  moderatorId: string,
   caseId: string,
   decision: CaseDecision,
 ): Promise<Case> {
-  return db.transaction().execute(async (transaction) => {
+  return runWithUserLock(db, moderatorId, async (transaction, moderator) => {
     // The author is locked before the case, as in the author's own requests, to avoid a deadlock.
     const { authorId } = await getVisibleCase(transaction, caseId, moderator);
     const author = authorId ? await findUserForUpdate(transaction, authorId) : undefined;
@@ -42,8 +42,9 @@ export function decideCase(
 
     const { type, reason, changes, apply } = decision;
     await apply?.(transaction, stored, moderator);
-    await updateCase(transaction, caseId, { ...changes, moderatedAt: new Date() });
-    await recordModerationAction(transaction, { type, reason, caseId, moderatorId: moderator.id });
+    // moderatedAt stops seeding from updating the case, which closing a report must not do.
+    if (changes) await updateCase(transaction, caseId, { ...changes, moderatedAt: new Date() });
+    await recordModerationAction(transaction, { type, reason, caseId, moderatorId });
     if (author) await recordApprovalProgress(transaction, author.id);
     return getVisibleCase(transaction, caseId, moderator);
   });

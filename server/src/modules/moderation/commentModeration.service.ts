@@ -3,6 +3,7 @@ import type { Database } from '../../db/database.js';
 import { updateComment } from '../comments/comments.repository.js';
 import { lockComment } from '../comments/comments.service.js';
 import { clearCommentReports } from '../reports/reports.repository.js';
+import { runWithUserLock } from '../users/userLock.js';
 import { recordModerationAction } from './actionLog.repository.js';
 
 /** A decision stands until a new report puts the comment back in the queue. */
@@ -12,7 +13,7 @@ export function decideComment(
   commentId: string,
   type: 'hide_comment' | 'keep_comment',
 ): Promise<void> {
-  return db.transaction().execute(async (transaction) => {
+  return runWithUserLock(db, moderatorId, async (transaction) => {
     const { moderatedAt, queuedAt, authorId } = await lockComment(transaction, commentId);
     if (moderatedAt && !queuedAt) {
       throw new ApiError('already_decided', `A moderator has already decided comment ${commentId}`);

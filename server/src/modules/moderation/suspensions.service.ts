@@ -1,5 +1,6 @@
 import { ApiError } from '../../common/apiError.js';
 import type { Database } from '../../db/database.js';
+import { runWithUserLock } from '../users/userLock.js';
 import { findUserForUpdate, updateUser } from '../users/users.repository.js';
 import { recordModerationAction } from './actionLog.repository.js';
 
@@ -9,7 +10,7 @@ export function setSuspension(
   userId: string,
   isSuspended: boolean,
 ): Promise<void> {
-  return db.transaction().execute(async (transaction) => {
+  return runWithUserLock(db, moderatorId, async (transaction) => {
     const user = await findUserForUpdate(transaction, userId);
     if (!user) throw new ApiError('user_not_found', `No user has id ${userId}`);
     if (isSuspended && user.role === 'moderator') {

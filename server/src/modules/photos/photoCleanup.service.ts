@@ -11,17 +11,22 @@ export async function deleteExpiredPhotos(dependencies: Dependencies): Promise<v
   await deleteOrphanedPhotos(dependencies);
 }
 
-/**
- * Deletes each photo that has neither an owner nor a case. A photo whose files cannot be deleted
- * keeps its row, so that the next call tries again.
- */
-export async function deleteOrphanedPhotos({ db, config, logger }: Dependencies): Promise<void> {
-  for (const photoId of await findOrphanedPhotoIds(db)) {
-    try {
-      await deletePhotoFiles(config.PHOTO_DIRECTORY, photoId);
-      await deletePhoto(db, photoId);
-    } catch (error) {
-      logger.error({ err: error, photoId }, 'Photo deletion failed');
-    }
+/** Deletes each photo that has neither an owner nor a case. */
+export async function deleteOrphanedPhotos(dependencies: Dependencies): Promise<void> {
+  for (const photoId of await findOrphanedPhotoIds(dependencies.db)) {
+    await discardPhoto(dependencies, photoId);
+  }
+}
+
+/** A photo whose files cannot be deleted keeps its row, so that a later cleanup tries again. */
+export async function discardPhoto(
+  { db, config, logger }: Dependencies,
+  photoId: string,
+): Promise<void> {
+  try {
+    await deletePhotoFiles(config.PHOTO_DIRECTORY, photoId);
+    await deletePhoto(db, photoId);
+  } catch (error) {
+    logger.error({ err: error, photoId }, 'Photo deletion failed');
   }
 }

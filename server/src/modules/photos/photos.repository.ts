@@ -56,11 +56,7 @@ export async function replaceCasePhotos(
   return rows.map((row) => row.id);
 }
 
-/** Clears the owner of an unattached photo, after which no case can attach it. */
-export async function orphanPhoto(db: Database, photoId: string): Promise<void> {
-  await db.updateTable('photos').set({ ownerId: null }).where('id', '=', photoId).execute();
-}
-
+/** Clears their owner, after which no case can attach them. */
 export async function orphanUnattachedPhotos(db: Database, createdBefore: Date): Promise<void> {
   await db
     .updateTable('photos')

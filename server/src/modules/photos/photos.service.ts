@@ -3,15 +3,14 @@ import { ApiError } from '../../common/apiError.js';
 import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { getPhotoUrl } from '../cases/cases.mapper.js';
-import { runAsContributor } from '../users/userLock.js';
+import { createAccountDeletedError, runAsContributor } from '../users/userLock.js';
 import type { User } from '../users/users.schemas.js';
-import { deleteOrphanedPhotos } from './photoCleanup.service.js';
+import { discardPhoto } from './photoCleanup.service.js';
 import { encodePhoto } from './photoEncoding.js';
 import { readPhotoFile, writePhotoFiles } from './photoFiles.js';
 import {
   findPhotoAccess,
   insertPhoto,
-  orphanPhoto,
   replaceCasePhotos,
   type PhotoAccess,
 } from './photos.repository.js';
@@ -33,9 +32,10 @@ export async function storePhoto(
   );
   try {
     await writePhotoFiles(config.PHOTO_DIRECTORY, photoId, photo);
+    // An account deletion during the write has missed these files.
+    if (!(await findPhotoAccess(db, photoId))?.ownerId) throw createAccountDeletedError();
   } catch (error) {
-    await orphanPhoto(db, photoId);
-    await deleteOrphanedPhotos(dependencies);
+    await discardPhoto(dependencies, photoId);
     await rateLimiter.refund(UPLOAD_LIMIT, userId);
     throw error;
   }

@@ -32,7 +32,7 @@ export async function clearCommentReports(db: Database, commentId: string): Prom
     .execute();
 }
 
-/** Replaces the reporter's open report, under a new id so that it is not closed unread. */
+/** A changed report replaces the open one under a new id, so that it is not closed unread. */
 export async function upsertCaseReport(
   db: Database,
   report: Insertable<CaseReports>,
@@ -43,7 +43,10 @@ export async function upsertCaseReport(
     .onConflict((conflict) =>
       conflict
         .columns(['caseId', 'reporterId'])
-        .doUpdateSet((eb) => ({ ...report, id: eb.ref('excluded.id') })),
+        .doUpdateSet((eb) => ({ ...report, id: eb.ref('excluded.id') }))
+        .where((eb) =>
+          eb('caseReports.reason', '<>', report.reason).or('caseReports.note', '<>', report.note),
+        ),
     )
     .execute();
 }

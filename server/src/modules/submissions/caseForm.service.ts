@@ -4,8 +4,8 @@ import type { Database } from '../../db/database.js';
 import type { Cases } from '../../db/tables.js';
 import { getAccessDistanceM, MAX_ACCESS_DISTANCE_M } from '../cases/accessPoint.js';
 import { insertCase, updateCase, type StoredCase } from '../cases/cases.repository.js';
+import { getLocality } from '../cases/locality.js';
 import { setCasePhotos } from '../photos/photos.service.js';
-import { getLocality } from '../places/places.service.js';
 import type { CaseForm } from './submissions.schemas.js';
 
 type FormColumns = Pick<StoredCase, keyof CaseForm>;

@@ -44,7 +44,7 @@ export function submitCase(
       await createCaseFromForm(transaction, form, authorId, { id, authorId, source: 'submitted' });
     } else if (stored.status === 'pending') {
       // After a lost reply, the author may have edited the form before sending it again.
-      await updateCaseFromForm(transaction, stored, form, authorId);
+      await applyAuthorEdit(transaction, stored, form, authorId);
     }
     return getVisibleCase(transaction, id, author);
   });
@@ -58,8 +58,10 @@ export function editSubmission(
   form: CaseForm,
 ): Promise<Case> {
   return runAsContributor(db, authorId, async (transaction, author) => {
-    const stored = await lockEditableSubmission(transaction, authorId, caseId);
-    await updateCaseFromForm(transaction, stored, form, authorId);
+    const stored = await findCaseForUpdate(transaction, caseId);
+    if (!stored) throw createCaseNotFoundError(caseId);
+    assertEditableBy(stored, authorId);
+    await applyAuthorEdit(transaction, stored, form, authorId);
     if (stored.status === 'rejected') {
       await assertBelowPendingLimit(transaction, authorId);
       await updateCase(transaction, caseId, {
@@ -72,24 +74,32 @@ export function editSubmission(
   });
 }
 
+/** Succeeds when the case is already gone, so that a retry does too. */
 export function withdrawSubmission(db: Database, authorId: string, caseId: string): Promise<void> {
   return runWithUserLock(db, authorId, async (transaction) => {
-    await lockEditableSubmission(transaction, authorId, caseId);
+    const stored = await findCaseForUpdate(transaction, caseId);
+    if (!stored) return;
+    assertEditableBy(stored, authorId);
     await deleteCase(transaction, caseId);
   });
 }
 
-async function lockEditableSubmission(
+/** A moderator's verification and access check do not carry over to the author's new text. */
+async function applyAuthorEdit(
   transaction: Database,
+  stored: StoredCase,
+  form: CaseForm,
   authorId: string,
-  caseId: string,
-): Promise<StoredCase> {
-  const stored = await findCaseForUpdate(transaction, caseId);
-  if (stored?.authorId !== authorId) throw createCaseNotFoundError(caseId);
-  if (stored.status !== 'pending' && stored.status !== 'rejected') {
-    throw new ApiError('already_decided', `Case ${caseId} has status ${stored.status}`);
+): Promise<void> {
+  await updateCaseFromForm(transaction, stored, form, authorId);
+  await updateCase(transaction, stored.id, { verification: 'unverified', accessCheckedAt: null });
+}
+
+function assertEditableBy({ id, authorId, status }: StoredCase, userId: string): void {
+  if (authorId !== userId) throw createCaseNotFoundError(id);
+  if (status !== 'pending' && status !== 'rejected') {
+    throw new ApiError('already_decided', `Case ${id} has status ${status}`);
   }
-  return stored;
 }
 
 async function assertBelowPendingLimit(transaction: Database, authorId: string): Promise<void> {
