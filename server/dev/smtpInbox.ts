@@ -13,7 +13,7 @@ export interface ReceivedMail {
   source: string;
 }
 
-export interface SmtpInbox {
+interface SmtpInbox {
   url: string;
   stop: () => Promise<void>;
   /** Listens on the same port again after `stop`. */

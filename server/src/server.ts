@@ -11,7 +11,7 @@ const CLEANUP_INTERVAL_MS = HOUR_MS;
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Lets requests in progress finish, for at most SHUTDOWN_TIMEOUT_MS, and closes the pool. */
   stop: () => Promise<void>;

@@ -53,7 +53,7 @@ const ERROR_STATUSES = {
   download_case_limit: 422,
 } as const;
 
-export type ErrorCode = keyof typeof ERROR_STATUSES;
+type ErrorCode = keyof typeof ERROR_STATUSES;
 
 const errorCodeSchema = nameSchema('ErrorCode', z.enum(Object.keys(ERROR_STATUSES) as ErrorCode[]));
 

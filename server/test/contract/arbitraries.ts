@@ -6,7 +6,7 @@ import { resolveReference, type JsonSchema, type Operation } from './openApiDocu
 export type KnownValues = Record<string, unknown[]>;
 
 /** How often a field takes a known value, any value that its schema allows, and an invalid one. */
-export interface FieldWeights {
+interface FieldWeights {
   known: number;
   allowed: number;
   invalid: number;

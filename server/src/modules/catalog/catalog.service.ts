@@ -19,7 +19,7 @@ const SOURCE_NAMES: Record<string, string> = {
   wikipedia: 'Wikipedia',
 };
 
-export interface SeedSummary {
+interface SeedSummary {
   writtenCount: number;
   withdrawnCount: number;
 }

@@ -9,7 +9,7 @@ import { lockImports, vacuumImportTables } from './imports.repository.js';
 import type { ImportReport, RowResult } from './report.js';
 import { writeRows } from './rowWriter.js';
 
-export interface ImportProgress {
+interface ImportProgress {
   startPhase: (phase: string, rowCount: number) => void;
   advance: (rowCount: number) => void;
 }

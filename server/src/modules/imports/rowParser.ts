@@ -12,7 +12,7 @@ const TEXT_FIELDS = ['title', 'story', 'accessNote', 'safetyNote'] as const;
 const US_LATITUDE_RANGE = { min: 17, max: 72 };
 const ANTARCTIC_LATITUDE = -60;
 
-export interface ParsedRow {
+interface ParsedRow {
   /** Undefined if the row has no valid title and point. */
   fields?: RowFields;
   problems: string[];

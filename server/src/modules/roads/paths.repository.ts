@@ -32,7 +32,7 @@ export interface RoadPathCost extends IndexPair {
   offNetworkM: number;
 }
 
-export interface RoadPath extends RoadPathCost {
+interface RoadPath extends RoadPathCost {
   /** From where the path joins the network to where it leaves it. */
   line: LngLat[];
 }

@@ -10,7 +10,7 @@ import type { Road } from './roadFile.js';
 
 const BATCH_SIZE = 2000;
 
-export interface RoadImportSummary {
+interface RoadImportSummary {
   roadCount: number;
   edgeCount: number;
 }

@@ -7,7 +7,7 @@ export type LegCost = (fromIndex: number, toIndex: number) => number;
 /** Point indexes in driving order. */
 export type Path = number[];
 
-export interface PathEnds {
+interface PathEnds {
   hasFixedStart: boolean;
   hasFixedEnd: boolean;
 }

@@ -12,7 +12,7 @@ const MAX_STOPS = 8;
 const MAX_CHOICE_COUNT = 32;
 const ORIGIN_INDEX = 0;
 
-export interface SurpriseCandidate {
+interface SurpriseCandidate {
   /** The candidate's index for `getLegCost`, where index 0 is the origin. */
   pointIndex: number;
   isFound: boolean;
