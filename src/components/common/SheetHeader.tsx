@@ -22,5 +22,5 @@ export function SheetHeader({ title, onClose }: SheetHeaderProps): ReactElement 
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

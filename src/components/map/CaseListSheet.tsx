@@ -17,7 +17,7 @@ import { PagedList } from '../common/PagedList';
 import { SheetFrame } from '../common/SheetFrame';
 import { SheetHeader } from '../common/SheetHeader';
 
-const SNAP_POINTS = ['58%', '100%'];
+const SNAP_POINTS = ['66%', '100%'];
 
 interface CaseListSheetProps {
   title: string;
