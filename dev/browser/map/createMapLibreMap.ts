@@ -53,6 +53,9 @@ export function createMapLibreMap({
     interactive: isInteractive,
     attributionControl: false,
   });
+  // Until the land has loaded, the canvas shows only water.
+  map.getCanvas().style.opacity = '0';
+  void map.once('load', () => map.getCanvas().style.removeProperty('opacity'));
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   map.on('styleimagemissing', ({ id }) => {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsCompactScreen } from '@/hooks/common/useIsCompactScreen';
 import { useLibraryCaseIds } from '@/hooks/library/useLibrary';
 import { useTripCount } from '@/hooks/trips/useTrips';
 import type { User } from '@/models/account';
@@ -14,15 +15,21 @@ import { Text } from '../common/Text';
 
 export function ProfileHeader({ user }: { user: User | null }): ReactElement {
   const navigation = useNavigation();
+  const isCompact = useIsCompactScreen();
   const foundCount = useLibraryCaseIds('found').length;
   const savedCount = useLibraryCaseIds('saved').length;
   const tripCount = useTripCount();
   const displayName = user?.displayName ?? 'Explorer';
   return (
     <View style={styles.header}>
-      <Avatar displayName={displayName} size={58} />
+      <Avatar displayName={displayName} size={isCompact ? 40 : 58} />
       <View style={styles.titles}>
-        <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <Text
+          role="heading"
+          variant={isCompact ? 'heading' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+        >
           {displayName}
         </Text>
         <Text variant="small" color="textSecondary">

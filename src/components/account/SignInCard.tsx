@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsCompactScreen } from '@/hooks/common/useIsCompactScreen';
 
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -12,9 +13,10 @@ import { Text } from '../common/Text';
 
 export function SignInCard(): ReactElement {
   const navigation = useNavigation();
+  const isCompact = useIsCompactScreen();
   return (
     <Card>
-      <SceneArt scene="lake_monster" style={styles.art} />
+      <SceneArt scene="lake_monster" style={[styles.art, { height: isCompact ? 130 : 190 }]} />
       <Text role="heading" variant="heading">
         Start your case file
       </Text>
@@ -26,4 +28,4 @@ export function SignInCard(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ art: { height: 170, margin: -spacing.lg, marginBottom: 0 } });
+const styles = StyleSheet.create({ art: { margin: -spacing.lg, marginBottom: 0 } });

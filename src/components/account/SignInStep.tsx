@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
+import { useIsCompactScreen } from '@/hooks/common/useIsCompactScreen';
 import type { CoverScene } from '@/models/case';
 
 import { SceneArt } from '../common/SceneArt';
@@ -22,10 +23,11 @@ export function SignInStep({
   footer,
   children,
 }: SignInStepProps): ReactElement {
+  const isCompact = useIsCompactScreen();
   return (
     <ScrollBody footer={footer}>
       <View style={styles.intro}>
-        <SceneArt scene={scene} style={styles.art} />
+        {!isCompact && <SceneArt scene={scene} style={styles.art} />}
         <Text role="heading" variant="title" align="center">
           {title}
         </Text>

@@ -64,6 +64,6 @@ export function AchievementsSummary(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, paddingHorizontal: spacing.xs },
-  item: { flex: 1, alignItems: 'center' },
+  item: { flex: 1, paddingHorizontal: spacing.xs, alignItems: 'center' },
   title: { marginTop: spacing.sm },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
 import { TONE_COLORS } from '@/constants/tones';
+import { useIsCompactScreen } from '@/hooks/common/useIsCompactScreen';
 import { useTheme } from '@/hooks/common/useTheme';
 import type { IconName } from '@/models/icon';
 
@@ -43,6 +44,7 @@ export function ActionTile({
 }: ActionTileProps): ReactElement {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactScreen();
   const { fill, text } = VARIANT_COLORS[variant];
   const style = [
     styles.tile,
@@ -53,7 +55,13 @@ export function ActionTile({
       <View style={styles.icon}>
         {isLoading ? <Spinner color={text} /> : <Icon name={icon} color={text} />}
       </View>
-      <Text variant="captionLabel" color={text} align="center" maxFontSizeMultiplier={1.5}>
+      <Text
+        variant="captionLabel"
+        color={text}
+        align="center"
+        maxFontSizeMultiplier={1.5}
+        style={isCompact && styles.compactLabel}
+      >
         {label}
       </Text>
       {isLocked && (
@@ -91,5 +99,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   icon: { height: 24, justifyContent: 'center' },
+  compactLabel: { fontSize: 11, letterSpacing: -0.3 },
   lock: { position: 'absolute', top: 6, right: 7 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, type Theme } from '@/constants/theme';
+import { useIsCompactScreen } from '@/hooks/common/useIsCompactScreen';
 import { useStyles } from '@/hooks/common/useTheme';
 import type { Action } from '@/models/action';
 import type { CoverScene } from '@/models/case';
@@ -18,10 +19,11 @@ type EmptyStateProps = { title: string; message: string; action?: Action } & (
 
 export function EmptyState({ title, message, action, ...art }: EmptyStateProps): ReactElement {
   const styles = useStyles(createStyles);
+  const isCompact = useIsCompactScreen();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
       {'scene' in art ? (
-        <SceneArt scene={art.scene} style={styles.scene} />
+        <SceneArt scene={art.scene} style={[styles.scene, isCompact && styles.compactScene]} />
       ) : (
         <View style={styles.glyph}>
           <Icon name={art.icon} size={32} color="link" />
@@ -47,6 +49,8 @@ const createStyles = ({ colors }: Theme) =>
       paddingVertical: spacing.xl,
     },
     scene: { width: 148, height: 148, borderRadius: 74, marginBottom: spacing.md },
+    compactContainer: { paddingHorizontal: 0, paddingVertical: spacing.xs },
+    compactScene: { width: 84, height: 84, marginBottom: 0 },
     glyph: {
       width: 72,
       height: 72,

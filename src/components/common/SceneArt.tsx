@@ -5,11 +5,22 @@ import { StyleSheet } from 'react-native';
 import { COVER_ART } from '@/constants/coverArt';
 import type { CoverScene } from '@/models/case';
 
-interface SceneArtProps extends Pick<ImageProps, 'style'> {
+interface SceneArtProps extends Pick<ImageProps, 'style' | 'contentPosition'> {
   scene: CoverScene;
 }
 
 /** A decorative illustration. It fills its parent unless `style` is given. */
-export function SceneArt({ scene, style = StyleSheet.absoluteFill }: SceneArtProps): ReactElement {
-  return <Image source={COVER_ART[scene]} accessibilityLabel="" style={style} />;
+export function SceneArt({
+  scene,
+  style = StyleSheet.absoluteFill,
+  contentPosition,
+}: SceneArtProps): ReactElement {
+  return (
+    <Image
+      source={COVER_ART[scene]}
+      accessibilityLabel=""
+      contentPosition={contentPosition}
+      style={style}
+    />
+  );
 }

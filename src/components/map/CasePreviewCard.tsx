@@ -6,6 +6,7 @@ import { VERIFICATION_DETAILS } from '@/constants/caseLabels';
 import { radii, spacing } from '@/constants/theme';
 import { useOpenCase, useOpenDirections } from '@/hooks/cases/useCaseActions';
 import { useBackHandler } from '@/hooks/common/useBackHandler';
+import { useIsCompactScreen } from '@/hooks/common/useIsCompactScreen';
 import { useSaveToggle } from '@/hooks/library/useLibraryActions';
 import { useDistanceLabel } from '@/hooks/location/useDistanceLabel';
 import type { CaseSummary } from '@/models/case';
@@ -31,6 +32,7 @@ interface CasePreviewCardProps {
 export function CasePreviewCard({ caseSummary, onClose }: CasePreviewCardProps): ReactElement {
   const openCase = useOpenCase();
   const openDirections = useOpenDirections();
+  const isCompact = useIsCompactScreen();
   const distanceLabel = useDistanceLabel(caseSummary);
   const { isSaved, toggleSaved } = useSaveToggle(caseSummary);
   useBackHandler(onClose, useIsFocused());
@@ -38,7 +40,7 @@ export function CasePreviewCard({ caseSummary, onClose }: CasePreviewCardProps):
   return (
     <Glass style={styles.card}>
       <Touchable onPress={() => openCase(caseSummary)} style={styles.summary}>
-        <CaseThumbnail caseSummary={caseSummary} size={80} />
+        <CaseThumbnail caseSummary={caseSummary} size={isCompact ? 52 : 80} />
         <View style={styles.details}>
           <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {caseSummary.title}

@@ -36,7 +36,7 @@ export function OnboardingLayout({ scene, title, children }: OnboardingLayoutPro
           Lorepike
         </Text>
         <View style={styles.art}>
-          <SceneArt scene={scene} />
+          <SceneArt scene={scene} contentPosition="top" />
           <Fade color="night" edge="top" style={styles.topFade} />
           <Fade color="night" edge="bottom" style={styles.bottomFade} />
         </View>
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   screen: { backgroundColor: darkTheme.colors.night },
   content: { flexGrow: 1 },
   wordmark: { zIndex: 1, fontSize: 40, lineHeight: 50 },
-  art: { flex: 1, minHeight: 110, marginTop: -spacing.xxl, marginBottom: -spacing.xl },
+  art: { flex: 1, minHeight: 124, marginTop: -spacing.xxl, marginBottom: -spacing.xl },
   topFade: { top: -1, height: '28%' },
   bottomFade: { bottom: -1, height: '16%' },
   card: {

@@ -1,13 +1,13 @@
 import { useBottomSheet } from '@gorhom/bottom-sheet';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { radii, spacing, type Theme } from '@/constants/theme';
-import { useStyles } from '@/hooks/common/useTheme';
+import { spacing } from '@/constants/theme';
 import { useIsRouteStale, useTrip } from '@/hooks/trips/useTrips';
 import { joinDetails } from '@/utils/format';
 import { formatStopCount, formatTripTotals } from '@/utils/tripFormat';
 
+import { SheetHandle } from '../common/SheetFrame';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
@@ -16,7 +16,6 @@ export const SPLIT_SNAP_INDEX = 1;
 
 /** The handle of Trip Detail's sheet. A tap resizes the sheet, for users who cannot drag it. */
 export function TripHeading({ tripId }: { tripId: string }): ReactElement | null {
-  const styles = useStyles(createStyles);
   const { animatedIndex, expand, snapToIndex } = useBottomSheet();
   const trip = useTrip(tripId);
   const isRouteStale = useIsRouteStale(tripId);
@@ -39,7 +38,7 @@ export function TripHeading({ tripId }: { tripId: string }): ReactElement | null
       onPress={toggleSheet}
       style={styles.heading}
     >
-      <View style={styles.grabber} />
+      <SheetHandle />
       <Text
         role="heading"
         variant="heading"
@@ -58,16 +57,6 @@ export function TripHeading({ tripId }: { tripId: string }): ReactElement | null
   );
 }
 
-const createStyles = ({ colors }: Theme) =>
-  StyleSheet.create({
-    heading: { gap: 2, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-    grabber: {
-      width: 36,
-      height: 5,
-      alignSelf: 'center',
-      marginVertical: spacing.sm,
-      borderRadius: radii.pill,
-      backgroundColor: colors.textSecondary,
-      opacity: 0.4,
-    },
-  });
+const styles = StyleSheet.create({
+  heading: { gap: 2, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

@@ -44,7 +44,7 @@ export function AchievementsScreen(): ReactElement {
   const { data: achievements, error, refetch } = useAchievements();
   return (
     <Screen title="Achievements">
-      <ScrollBody>
+      <ScrollBody tabIndex={0}>
         {!achievements &&
           (error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton />)}
         {achievements &&

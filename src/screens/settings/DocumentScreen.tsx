@@ -11,7 +11,7 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactElement
   const { title, sections } = DOCUMENTS[route.params.documentId];
   return (
     <Screen title={title}>
-      <ScrollBody>
+      <ScrollBody tabIndex={0}>
         {sections.map((section) => (
           <Section key={section.title} title={section.title}>
             <Text color="textSecondary">{section.description}</Text>

@@ -30,7 +30,7 @@ export function AddStopScreen({ route, navigation }: ScreenProps<'AddStop'>): Re
             <Text variant="label" numberOfLines={1}>
               {trip.name}
             </Text>
-            <Text aria-live="polite" variant="small" color="textSecondary" numberOfLines={1}>
+            <Text aria-live="polite" variant="small" color="textSecondary">
               {formatTripTotals(trip)}
             </Text>
           </View>
