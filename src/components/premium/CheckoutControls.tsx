@@ -6,6 +6,7 @@ import { spacing } from '@/constants/theme';
 import type { Tone } from '@/constants/tones';
 import { useCompleteGate } from '@/hooks/common/useCompleteGate';
 import { useStores } from '@/hooks/common/useRuntime';
+import { useAnnouncement } from '@/hooks/common/useScreenReader';
 import { useToast } from '@/hooks/common/useToast';
 import { useCheckout, type CheckoutFailure } from '@/hooks/premium/useCheckout';
 import type { Plan } from '@/models/premium';
@@ -41,11 +42,12 @@ export function CheckoutControls({ plan }: { plan: Plan | undefined }): ReactEle
     showToast({ message: 'Premium is on. Enjoy the road.' });
     completeGate();
   });
+  useAnnouncement(failure && FAILURE_NOTICES[failure].message);
 
   return (
     <>
       {failure && (
-        <View role="alert" aria-live="polite">
+        <View role="alert">
           <Notice icon="information-circle" {...FAILURE_NOTICES[failure]} />
         </View>
       )}

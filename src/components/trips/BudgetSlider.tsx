@@ -1,4 +1,5 @@
 import Slider from '@react-native-community/slider';
+import { range } from 'es-toolkit/math';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -53,6 +54,9 @@ export function BudgetSlider({ mode, value, onChange }: BudgetSliderProps): Reac
         aria-valuemax={max}
         aria-valuenow={value}
         aria-valuetext={valueLabel}
+        // The native sliders ignore `aria-value*`. They speak the increment at index `value`.
+        accessibilityIncrements={range(max + 1).map(String)}
+        accessibilityUnits={`${noun}s`}
         minimumValue={min}
         maximumValue={max}
         step={step}
