@@ -52,6 +52,30 @@ describe('Trip Detail', () => {
   });
 });
 
+describe('drag handle', () => {
+  function emitHandleEvent(eventName: string) {
+    fireEvent(screen.getAllByTestId('drag-handle', { includeHiddenElements: true })[0], eventName);
+  }
+
+  it('starts a drag on a long press', async () => {
+    await renderTrip(STOP_TITLES);
+
+    emitHandleEvent('longPress');
+
+    expect(await screen.findByTestId('dragged-stop')).toHaveTextContent(/Asylum/);
+  });
+
+  it('starts no drag while offline', async () => {
+    const { device } = await renderTrip(STOP_TITLES);
+    device.setConditions({ network: 'offline' });
+
+    emitHandleEvent('longPress');
+
+    expect(await screen.findByText(/^Planning needs a connection/)).toBeOnTheScreen();
+    expect(screen.queryByTestId('dragged-stop')).toBeNull();
+  });
+});
+
 describe('editing stops', () => {
   it('shows a dropped stop in its new position before the server replies', async () => {
     const { device } = await renderTrip(STOP_TITLES);

@@ -1,7 +1,9 @@
+import { noop } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { MAX_FREE_STOPS } from '@/constants/limits';
 import { useTripEditor } from '@/hooks/trips/useTripEditor';
+import { useHasOnlineSession, useRequireOnlineSession } from '@/hooks/trips/useTripMutation';
 import type { CaseSummary } from '@/models/case';
 import type { Trip } from '@/models/trip';
 
@@ -24,6 +26,8 @@ interface StopItemProps {
 export function StopItem({ trip, stop, onDragStart }: StopItemProps): ReactElement {
   const [openPanel, setOpenPanel] = useState<'menu' | 'confirmation' | null>(null);
   const { isOverFreeLimit, moveStop, removeStop } = useTripEditor(trip);
+  const hasOnlineSession = useHasOnlineSession();
+  const requireOnlineSession = useRequireOnlineSession();
   const index = trip.stopIds.indexOf(stop.id);
   const moveActions = MOVES.filter(({ offset }) => index + offset in trip.stops).map(
     ({ offset, ...action }) => ({ ...action, onPress: () => moveStop(index, index + offset) }),
@@ -45,7 +49,8 @@ export function StopItem({ trip, stop, onDragStart }: StopItemProps): ReactEleme
         stop={stop}
         moveActions={moveActions}
         onPress={() => setOpenPanel('menu')}
-        onDragStart={onDragStart}
+        // After a refused drop, the list would keep drawing the rows in their dropped order.
+        onDragStart={hasOnlineSession ? onDragStart : () => requireOnlineSession(noop)}
       />
       {openPanel === 'menu' && (
         <StopMenu

@@ -18,6 +18,9 @@ import { WrapRow } from '../common/WrapRow';
 import { LibraryBadges } from '../library/LibraryBadges';
 import { StopMarker } from './StopMarker';
 
+/** The list never ends a drag whose touch turns into a scroll, so a swipe must not start one. */
+const DRAG_START_DELAY_MS = 100;
+
 interface StopRowProps {
   trip: Trip;
   stop: CaseSummary;
@@ -77,7 +80,8 @@ export function StopRow({
         aria-hidden
         focusable={false}
         tabIndex={-1}
-        onPressIn={onDragStart}
+        onLongPress={onDragStart}
+        delayLongPress={DRAG_START_DELAY_MS}
         style={styles.handle}
       >
         <Icon name="reorder-three-outline" size={24} color="textSecondary" />

@@ -1,11 +1,12 @@
 import { useMutation, type MutateOptions } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
 import { QUERY_KEYS } from '@/constants/queryKeys';
 import type { ErrorCode } from '@/models/api';
 import type { PaywallReason } from '@/models/premium';
 import { hasStatus, isTransientError } from '@/services/api/errors';
 
-import { useRequireSignIn } from '../account/useSession';
+import { useHasActiveSession, useRequireSignIn } from '../account/useSession';
 import { useRuntime, useStores } from '../common/useRuntime';
 import { useToast } from '../common/useToast';
 import { useOpenPaywall } from '../premium/usePremium';
@@ -22,6 +23,11 @@ const PAYWALL_REASONS: Partial<Record<ErrorCode, PaywallReason | undefined>> = {
 export interface TripMutation<Variables> {
   isPending: boolean;
   runMutation: (variables: Variables) => void;
+}
+
+export function useHasOnlineSession(): boolean {
+  const isConnected = useStore(useStores().connectivity, (state) => state.isConnected);
+  return useHasActiveSession() && isConnected;
 }
 
 /** Runs `action` once the user is signed in. While offline, it says why it cannot. */
