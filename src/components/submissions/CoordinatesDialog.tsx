@@ -39,7 +39,7 @@ export function CoordinatesDialog({ onSubmit, onClose }: CoordinatesDialogProps)
         autoCorrect={false}
         keyboardType="numbers-and-punctuation"
         returnKeyType="go"
-        value={text}
+        // No `value`: the portal passes it on one commit late, which resets the text and cursor.
         onChangeText={setText}
         onSubmitEditing={submitPoint}
       />
