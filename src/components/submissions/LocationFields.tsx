@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { RowGroup } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
@@ -29,7 +28,6 @@ export function LocationFields({ control }: { control: CaseFormControl }): React
     : (pin.fieldState.error ?? (accessPoint ? undefined : access.fieldState.error))?.message;
 
   function showPicker(picker: 'pin' | 'access'): void {
-    Keyboard.dismiss();
     setOpenPicker(point ? picker : 'pin');
   }
 

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { CommentComposer } from '@/components/comments/CommentComposer';
 import { CommentMenu } from '@/components/comments/CommentMenu';
@@ -17,11 +16,6 @@ export function CommentsScreen({ route }: ScreenProps<'Comments'>): ReactElement
   const [menuComment, setMenuComment] = useState<CaseComment>();
   const [sentCount, setSentCount] = useState(0);
 
-  function openMenu(comment: CaseComment): void {
-    Keyboard.dismiss();
-    setMenuComment(comment);
-  }
-
   return (
     <Screen title="Comments">
       <PagedList
@@ -30,7 +24,7 @@ export function CommentsScreen({ route }: ScreenProps<'Comments'>): ReactElement
         label="Comments"
         query={query}
         onRefresh={query.refetch}
-        renderRow={(comment) => <CommentRow comment={comment} onMenuPress={openMenu} />}
+        renderRow={(comment) => <CommentRow comment={comment} onMenuPress={setMenuComment} />}
         empty={
           <EmptyState
             scene="lonely_road"
