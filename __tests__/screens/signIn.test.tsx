@@ -34,17 +34,14 @@ it('accepts a code that is pasted with spaces', async () => {
 
 it('keeps the token out of key-value storage', async () => {
   const { email } = await server.createUser();
-  const { storage, tokenStore } = (await openSignIn()).dependencies;
+  const device = await openSignIn();
 
   await signIn(email);
 
   await screen.findByText('Delete account');
-  const storedText = storage
-    .getAllKeys()
-    .map((key) => storage.getString(key))
-    .join();
-  expect(tokenStore.getToken()).toMatch(/^.{32,}$/);
-  expect(storedText).not.toContain(tokenStore.getToken());
+  const token = device.dependencies.tokenStore.getToken();
+  expect(token).toMatch(/^.{32,}$/);
+  expect(device.getStoredText()).not.toContain(token);
 });
 
 it('shows the message for a wrong code in the form', async () => {

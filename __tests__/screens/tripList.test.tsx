@@ -1,6 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { enterText, openTab, pressButton, renderApp, server, setUpApp, signIn } from '../support';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  renderApp,
+  server,
+  setUpApp,
+  signIn,
+  signOut,
+} from '../support';
 import {
   createStops,
   createTrip,
@@ -123,16 +132,8 @@ it('removes trips, their stops and their progress from the phone at sign-out', a
   const { device, trip } = await renderTrip(['Asylum']);
   await pressButton('Start');
   await pressButton('Back');
-  await openTab('Profile');
 
-  await pressButton(/^Sign out,/);
-  await pressButton('Sign out');
+  await signOut();
 
-  await screen.findByText('Not signed in');
-  const { storage } = device.dependencies;
-  const storedText = storage
-    .getAllKeys()
-    .map((key) => storage.getString(key))
-    .join();
-  expect(storedText).not.toMatch(new RegExp(`${trip.id}|${TRIP_NAME}|Asylum`));
+  expect(device.getStoredText()).not.toMatch(new RegExp(`${trip.id}|${TRIP_NAME}|Asylum`));
 });

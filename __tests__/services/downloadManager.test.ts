@@ -1,15 +1,12 @@
+import { waitFor } from '@testing-library/react-native';
+
 import type { AppRuntime } from '@/runtime/appRuntime';
 import { getCase } from '@/services/api/cases';
 import { EMPTY_FILTER } from '@/stores/filterStore';
 
-import {
-  createTestDownload,
-  createTestPlan,
-  createTestRuntime,
-  getCatalog,
-  TEST_BOX,
-} from '../support/downloads';
+import { createTestDownload, createTestPlan, getCatalog, TEST_BOX } from '../support/downloads';
 import { createTestDevice, type TestDevice } from '../support/testDevice';
+import { createTestRuntime } from '../support/testRuntime';
 import { server, setUpServer } from '../support/testServer';
 
 setUpServer();
@@ -261,7 +258,7 @@ describe('stored downloads', () => {
     expect(runtime.caseCache.getCase(caseId)).toMatchObject({ title: 'Mothman Statue' });
   });
 
-  it('survive sign-out', async () => {
+  it('of an area survive sign-out', async () => {
     await createTestDownload(runtime);
 
     await runtime.sessionManager.endSession();
@@ -269,6 +266,22 @@ describe('stored downloads', () => {
     runtime = createTestRuntime(device);
     expect(getOfflineTitles()).toEqual(['Mothman Statue']);
     expect(runtime.caseCache.getCase(caseId)).toHaveProperty('story');
+  });
+
+  it('of a trip are deleted on sign-out', async () => {
+    await createTestDownload(runtime, { tripId: 'trip-1', name: 'Monsters' });
+
+    await runtime.sessionManager.endSession();
+
+    await waitFor(expectNothingStored);
+  });
+
+  it('of a trip are canceled by a sign-out during the transfer', async () => {
+    interceptTileDownload(runtime.sessionManager.endSession);
+
+    await createTestDownload(runtime, { tripId: 'trip-1', name: 'Monsters' });
+
+    expectNothingStored();
   });
 
   it('answer the first query after a launch without reading any full case', async () => {

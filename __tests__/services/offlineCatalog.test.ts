@@ -10,7 +10,8 @@ import { getAllPages } from '@/services/api/client';
 import { EMPTY_FILTER } from '@/stores/filterStore';
 import { normalizeSearchText } from '@/utils/searchText';
 
-import { createTestDownload, createTestRuntime, getCatalog, TEST_BOX } from '../support/downloads';
+import { createTestDownload, getCatalog, TEST_BOX } from '../support/downloads';
+import { createTestRuntime, startSignedInRuntime } from '../support/testRuntime';
 import { server, setUpServer } from '../support/testServer';
 
 setUpServer();
@@ -86,10 +87,8 @@ describe('listCasesInView', () => {
   const query = { bbox: TEST_BOX, filter: EMPTY_FILTER };
 
   it('includes a trip stop without a download', async () => {
-    const { token, headers, ...user } = await server.createUser();
     const { id } = await server.createCase({ title: 'TNT Bunkers' });
-    const runtime = createTestRuntime();
-    runtime.sessionManager.startSession({ token, user, isNewUser: false });
+    const { runtime } = await startSignedInRuntime();
 
     await runtime.tripManager.createTrip({ id: randomUUID(), name: 'Monsters', stopIds: [id] });
 

@@ -3,23 +3,16 @@ import { randomUUID } from 'expo-crypto';
 
 import type { DownloadPlan } from '@/models/download';
 import type { BoundingBox } from '@/models/geo';
-import { createAppRuntime, type AppRuntime } from '@/runtime/appRuntime';
+import type { AppRuntime } from '@/runtime/appRuntime';
 import { estimateDownload } from '@/services/api/downloads';
 import { createOfflineCatalog } from '@/services/downloads/offlineCatalog';
 import { planTiles } from '@/services/downloads/tilePlan';
 
-import { createTestDevice } from './testDevice';
 import { findMap } from './testMap';
-import { server } from './testServer';
 import { pressButton } from './userActions';
 
 /** About 70 miles each way from `TEST_POINT`. */
 export const TEST_BOX: BoundingBox = [-83.5, 37.8, -80.8, 39.9];
-
-/** The app's stores and services on `device`, without any screen. */
-export function createTestRuntime(device = createTestDevice()) {
-  return createAppRuntime({ ...device.dependencies, apiUrl: server.apiUrl, MapView: () => null });
-}
 
 export async function createTestPlan({ api }: AppRuntime, overrides: Partial<DownloadPlan> = {}) {
   const boxes = overrides.boxes ?? [TEST_BOX];

@@ -3,9 +3,9 @@ import { cleanupAsync, configure, render, screen, waitFor } from '@testing-libra
 import { App } from '@/App';
 import { createMapboxView } from '@/components/mapView/createMapboxView';
 import type { AppDependencies, Network } from '@/models/dependencies';
-import { createAppRuntime } from '@/runtime/appRuntime';
 
 import { createTestDevice, type TestConditions, type TestDevice } from './testDevice';
+import { createTestRuntime, startSession } from './testRuntime';
 import { server, setUpServer, type TestUser } from './testServer';
 import { mockSystem } from './testSystem';
 import { clearTrackedTimers, trackTimers } from './testTimers';
@@ -80,12 +80,9 @@ export async function renderApp(options: InstallOptions = {}) {
     ...conditions,
   });
 
-  const { stores, sessionManager } = createAppRuntime(createDependencies(device));
-  if (isOnboarded) stores.preferences.setState({ onboardingStep: 'done' });
-  if (user) {
-    const { token, headers, ...profile } = user;
-    sessionManager.startSession({ token, user: profile, isNewUser: false });
-  }
+  const runtime = createTestRuntime(device);
+  if (isOnboarded) runtime.stores.preferences.setState({ onboardingStep: 'done' });
+  if (user) startSession(runtime, user);
 
   await restartApp(device, { initialUrl, mapboxToken });
   return device;

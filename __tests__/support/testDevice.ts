@@ -43,6 +43,8 @@ export function createTestDevice(initialConditions: Partial<TestConditions> = {}
   const simulatedNetwork = createSimulatedNetwork(conditions, testNetwork);
   const simulatedLocation = createSimulatedLocation(conditions);
   const requests: string[] = [];
+  // Under Jest, each createMMKV call returns a new in-memory instance.
+  const storage = createMMKV();
 
   const network: Network = {
     ...simulatedNetwork,
@@ -58,9 +60,8 @@ export function createTestDevice(initialConditions: Partial<TestConditions> = {}
   };
 
   return {
-    // Under Jest, each createMMKV call returns a new in-memory instance.
     dependencies: {
-      storage: createMMKV(),
+      storage,
       tileStore: createSimulatedTileStore(conditions, 0),
       prefetchImages: jest.fn().mockResolvedValue(true),
       shareFile: jest.fn<Promise<void>, [SharedFile]>(),
@@ -74,6 +75,12 @@ export function createTestDevice(initialConditions: Partial<TestConditions> = {}
     requests,
     failRequests,
     delayNextResponse,
+    /** Every value in key-value storage, joined. */
+    getStoredText: () =>
+      storage
+        .getAllKeys()
+        .map((key) => storage.getString(key))
+        .join(),
     setConditions(changes: Partial<TestConditions>) {
       act(() => conditions.setState(changes));
     },

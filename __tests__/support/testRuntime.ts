@@ -7,14 +7,15 @@ let stopRuntime = () => {};
 
 afterEach(() => stopRuntime());
 
-/** Stops the running runtime, if any, and starts one without screens on the data of `device`. */
+/** The app's stores and services on `device`, without any screen or background sync. */
+export function createTestRuntime(device = createTestDevice()) {
+  return createAppRuntime({ ...device.dependencies, apiUrl: server.apiUrl, MapView: () => null });
+}
+
+/** Stops the running sync engine, if any, and starts a new runtime's on the data of `device`. */
 export function restartRuntime(device: TestDevice) {
   stopRuntime();
-  const runtime = createAppRuntime({
-    ...device.dependencies,
-    apiUrl: server.apiUrl,
-    MapView: () => null,
-  });
+  const runtime = createTestRuntime(device);
   stopRuntime = runtime.syncEngine.startEngine();
   return runtime;
 }

@@ -38,6 +38,13 @@ export async function signIn(email: string) {
   await enterText('Code', await requestCode(email));
 }
 
+export async function signOut() {
+  await openTab('Profile');
+  await pressButton(/^Sign out,/);
+  await pressButton('Sign out');
+  await screen.findByText('Not signed in');
+}
+
 export function pullToRefresh(listLabel: string) {
   const list = screen.getAllByLabelText(listLabel).find(({ props }) => props.refreshControl);
   act(() => list?.props.refreshControl.props.onRefresh());

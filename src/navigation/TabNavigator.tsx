@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useSessionKey } from '@/hooks/account/useSession';
 import { useInterruptedFormRecovery } from '@/hooks/photos/usePhotoPicker';
 import type { TabParamList } from '@/models/navigation';
 import { ProfileScreen } from '@/screens/account/ProfileScreen';
@@ -14,14 +15,17 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  const sessionKey = useSessionKey();
   useInterruptedFormRecovery();
 
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Nearby" component={NearbyScreen} />
-      <Tab.Screen name="Trips" component={TripsScreen} />
-      <Tab.Screen name="Saved" component={SavedScreen} />
+      <Tab.Group navigationKey={sessionKey}>
+        <Tab.Screen name="Map" component={MapScreen} />
+        <Tab.Screen name="Nearby" component={NearbyScreen} />
+        <Tab.Screen name="Trips" component={TripsScreen} />
+        <Tab.Screen name="Saved" component={SavedScreen} />
+      </Tab.Group>
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

@@ -72,6 +72,8 @@ export function createAppRuntime(dependencies: AppDependencies): AppRuntime {
     // A changed case can be in any list, trip or other download.
     onRefreshed: () => void queryClient.invalidateQueries({}, { cancelRefetch: false }),
   });
+  // A trip's download holds its name and route.
+  stores.sessionEnd.subscribe(() => void downloadManager.deleteTripDownloads());
 
   return {
     ...dependencies,

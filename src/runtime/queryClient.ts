@@ -49,7 +49,12 @@ export function createQueryClient(stores: AppStores): QueryClient {
     }),
     mutationCache: new MutationCache({
       onError: (error, variables, _context, mutation) => {
-        if (!shouldShowToast(error, mutation.meta)) return;
+        // The end of a session empties the cache. Retry would then send it as the next user.
+        const isFromCurrentSession = queryClient
+          .getMutationCache()
+          .getAll()
+          .some((cached) => cached === mutation);
+        if (!isFromCurrentSession || !shouldShowToast(error, mutation.meta)) return;
         // A failed retry comes back to this handler, so its rejection needs no other one.
         showError(error, () => void mutation.execute(variables).catch(noop));
       },

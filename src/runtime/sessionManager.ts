@@ -43,7 +43,8 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
   }
 
   function clearUserData(): void {
-    void queryClient.cancelQueries();
+    stores.sessionEnd.setState(({ endCount }) => ({ endCount: endCount + 1 }));
+    queryClient.clear();
     resetUserStores(stores);
     caseCache.releaseUserReferences();
     removeUserRecords(storage);
@@ -59,6 +60,8 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
       tokenStore.setToken(token);
       currentToken = token;
       session.setState({ user, isExpired: false, signedInAtMs });
+      // Replies that were loaded without a token lack the user's own cases and blocks.
+      void queryClient.invalidateQueries({}, { cancelRefetch: false });
     },
     updateUser: (user) => {
       if (isCurrentUser(user)) session.setState({ user });

@@ -5,6 +5,7 @@ import type { ApiClient } from '@/services/api/client';
 import { hasStatus } from '@/services/api/errors';
 import * as tripApi from '@/services/api/trips';
 import type { AppStores } from '@/stores/appStores';
+import { createSessionGuard } from '@/stores/sessionEndStore';
 import { getPendingEdits } from '@/stores/tripStore';
 import { createTaskQueue } from '@/utils/taskQueue';
 
@@ -29,7 +30,15 @@ export interface TripManager {
 
 export function createTripManager(api: ApiClient, stores: AppStores): TripManager {
   const { session, trips: store } = stores;
-  const enqueueTask = createTaskQueue();
+  const runExclusively = createTaskQueue();
+
+  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const assertSameSession = createSessionGuard(stores.sessionEnd);
+    return runExclusively(() => {
+      assertSameSession();
+      return task();
+    });
+  }
 
   function findTrip(tripId: string): Trip | undefined {
     return store.getState().confirmedTrips.find(({ id }) => id === tripId);

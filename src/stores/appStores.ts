@@ -16,6 +16,7 @@ import { createFilterStore } from './filterStore';
 import { createLibraryStore } from './libraryStore';
 import { createModalStore, type ModalState } from './modalStore';
 import { createPreferencesStore, type PreferencesState } from './preferencesStore';
+import { createSessionEndStore, type SessionEndState } from './sessionEndStore';
 import { createSessionStore, type SessionState } from './sessionStore';
 import { createToastStore, type ToastState } from './toastStore';
 import { createTripProgressStore, type TripProgressState } from './tripProgressStore';
@@ -33,6 +34,7 @@ export interface AppStores {
   modals: StoreApi<ModalState>;
   preferences: StoreApi<PreferencesState>;
   session: StoreApi<SessionState>;
+  sessionEnd: StoreApi<SessionEndState>;
   toast: StoreApi<ToastState>;
   tripProgress: StoreApi<TripProgressState>;
   trips: StoreApi<TripState>;
@@ -51,6 +53,7 @@ export function createAppStores(storage: KeyValueStorage, caseCache: CaseCache):
     modals: createModalStore(),
     preferences: createPreferencesStore(storage),
     session: createSessionStore(storage),
+    sessionEnd: createSessionEndStore(),
     toast: createToastStore(),
     tripProgress: createTripProgressStore(storage),
     trips: createTripStore(createTripCache(storage, caseCache)),
@@ -59,6 +62,8 @@ export function createAppStores(storage: KeyValueStorage, caseCache: CaseCache):
 
 /** Resets every store that holds data of the signed-in user. */
 export function resetUserStores(stores: AppStores): void {
+  resetStore(stores.afterPurchase);
+  resetStore(stores.afterSignIn);
   resetStore(stores.drafts);
   resetStore(stores.library);
   resetStore(stores.session);

@@ -5,7 +5,7 @@ import type { DownloadJobsState, DownloadsState } from '@/models/download';
 
 import { createPersistedStore } from './createPersistedStore';
 
-/** Downloads belong to the phone, not to a user, so they survive sign-out. */
+/** Not under `USER_KEY_PREFIX`, because area downloads survive sign-out. */
 export function createDownloadsStore(storage: KeyValueStorage): StoreApi<DownloadsState> {
   return createPersistedStore<DownloadsState>(storage, 'downloads', () => ({
     downloads: [],

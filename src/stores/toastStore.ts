@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Action } from '@/models/action';
 import { getErrorMessage } from '@/services/api/errorMessages';
-import { hasStatus, isTransientError } from '@/services/api/errors';
+import { hasStatus, isTransientError, SessionEndedError } from '@/services/api/errors';
 
 export interface Toast {
   message: string;
@@ -23,6 +23,7 @@ export function createToastStore(): StoreApi<ToastState> {
     toast: null,
     showToast: (toast) => set({ toast }),
     showError: (error, onRetry) => {
+      if (error instanceof SessionEndedError) return;
       const canRetry = onRetry !== undefined && isTransientError(error) && !hasStatus(error, 429);
       const action = canRetry ? { label: 'Retry', onPress: onRetry } : undefined;
       set({ toast: { message: getErrorMessage(error), action } });

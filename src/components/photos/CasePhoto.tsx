@@ -27,8 +27,8 @@ export function CasePhoto({ url, isPublic, ...imageProps }: CasePhotoProps): Rea
     <Image
       source={source}
       recyclingKey={url}
-      // A disk cache would keep a private photo after sign-out.
-      cachePolicy={isPublic ? 'disk' : 'memory'}
+      // A cache would keep a private photo after sign-out.
+      cachePolicy={isPublic ? 'disk' : 'none'}
       accessibilityLabel=""
       style={StyleSheet.absoluteFill}
       {...imageProps}

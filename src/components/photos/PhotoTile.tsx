@@ -59,6 +59,8 @@ function LocalPhoto({
     <>
       <Image
         source={photoFiles.getFileUri(fileName)}
+        // A cached copy would outlive the draft.
+        cachePolicy="none"
         accessibilityLabel=""
         style={StyleSheet.absoluteFill}
       />

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
 
 import { QUERY_KEYS } from '@/constants/queryKeys';
 import { getCurrentUser } from '@/services/api/account';
@@ -7,13 +6,11 @@ import { getCurrentUser } from '@/services/api/account';
 import { useRuntime } from '../common/useRuntime';
 import { useCurrentUserId, useHasActiveSession } from './useSession';
 
-/** Keeps the stored user current, and drops replies that were loaded as another user. */
+/** Keeps the stored user current. */
 export function useAccountSync(): void {
-  const { api, queryClient, sessionManager } = useRuntime();
-  const userId = useCurrentUserId();
-
+  const { api, sessionManager } = useRuntime();
   useQuery({
-    queryKey: [QUERY_KEYS.currentUser, userId],
+    queryKey: [QUERY_KEYS.currentUser, useCurrentUserId()],
     enabled: useHasActiveSession(),
     meta: { errorToast: 'none' },
     notifyOnChangeProps: [],
@@ -23,12 +20,4 @@ export function useAccountSync(): void {
       return user;
     },
   });
-
-  const previousUserId = useRef(userId);
-  useEffect(() => {
-    if (previousUserId.current === userId) return;
-    previousUserId.current = userId;
-    queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
-    void queryClient.invalidateQueries({}, { cancelRefetch: false });
-  }, [queryClient, userId]);
 }

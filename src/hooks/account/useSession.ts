@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { User } from '@/models/account';
+import { createSessionGuard } from '@/stores/sessionEndStore';
 import { hasActiveSession } from '@/stores/sessionStore';
 
 import { useStores } from '../common/useRuntime';
@@ -18,6 +20,17 @@ export function useCurrentUserId(): string | undefined {
 
 export function useHasActiveSession(): boolean {
   return useStore(useStores().session, hasActiveSession);
+}
+
+/** A `navigationKey` that changes when a session ends, which discards the screens and their state. */
+export function useSessionKey(): string {
+  return useStore(useStores().sessionEnd, ({ endCount }) => String(endCount));
+}
+
+/** Returns a function that throws once the session in which the caller mounted has ended. */
+export function useSessionGuard(): () => void {
+  const { sessionEnd } = useStores();
+  return useState(() => createSessionGuard(sessionEnd))[0];
 }
 
 /** Runs `action` now if the user has a valid token, and otherwise after they sign in. */

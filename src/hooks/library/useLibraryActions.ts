@@ -6,7 +6,7 @@ import { playSuccessHaptic, playTapHaptic } from '@/services/haptics';
 import { getPrecisePosition } from '@/services/location/position';
 import { isWithinFoundRadius } from '@/utils/library';
 
-import { useRequireSignIn } from '../account/useSession';
+import { useRequireSignIn, useSessionGuard } from '../account/useSession';
 import { useRuntime } from '../common/useRuntime';
 import { useToast } from '../common/useToast';
 import { useIsInLibrary } from './useLibrary';
@@ -46,9 +46,10 @@ export function useMarkFound(caseSummary: CaseSummary): {
   const { caseCache, location, syncEngine } = useRuntime();
   const { showToast } = useToast();
   const requireUser = useRequireUser();
+  const assertSameSession = useSessionGuard();
 
   const locate = useMutation({
-    mutationFn: () => getPrecisePosition(location),
+    mutationFn: () => getPrecisePosition(location).finally(assertSameSession),
     onSuccess: ({ lat, lng }) => {
       if (!isWithinFoundRadius({ lat, lng }, caseSummary)) {
         return showToast({ message: ERROR_MESSAGES.too_far_from_case });

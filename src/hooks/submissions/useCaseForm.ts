@@ -7,7 +7,7 @@ import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { CASE_CONTENT_KEYS } from '@/constants/queryKeys';
-import { useRequireSignIn } from '@/hooks/account/useSession';
+import { useRequireSignIn, useSessionGuard } from '@/hooks/account/useSession';
 import { invalidateKeys } from '@/hooks/common/useApiMutation';
 import { useRuntime } from '@/hooks/common/useRuntime';
 import { useToast } from '@/hooks/common/useToast';
@@ -58,6 +58,7 @@ export function useCaseForm({
   const { drafts } = runtime.stores;
   const { showToast, showError } = useToast();
   const requireSignIn = useRequireSignIn();
+  const assertSameSession = useSessionGuard();
   const { name, params } = useRoute();
   const draftKey = JSON.stringify([name, params]);
   const hasDraft = useStore(drafts, (state) => state.caseForms[draftKey] !== undefined);
@@ -83,8 +84,10 @@ export function useCaseForm({
   }
 
   const { mutate, isPending, isSuccess } = useMutation({
-    mutationFn: async (form: ValidCaseForm) =>
-      saveCase(runtime.api, toFormBody(form, await uploadFormPhotos(runtime, form.photos))),
+    mutationFn: async (form: ValidCaseForm) => {
+      const photoIds = await uploadFormPhotos(runtime, form.photos).finally(assertSameSession);
+      return saveCase(runtime.api, toFormBody(form, photoIds));
+    },
     onMutate: () => Keyboard.dismiss(),
     onSuccess: () => {
       discardDraft();

@@ -40,8 +40,8 @@ export function DownloadsScreen({ navigation }: ScreenProps<'Downloads'>): React
               <ListRow kind="action" icon="add-circle" title="Add from the map" onPress={openMap} />
             </RowGroup>
             <Text variant="small" color="textSecondary" align="center">
-              Downloads refresh by themselves when you’re online, and stay on this phone when you
-              sign out.
+              Downloads refresh by themselves when you’re online. Signing out removes downloaded
+              trips and keeps downloaded areas.
             </Text>
           </>
         )}

@@ -14,6 +14,10 @@ export class NetworkError extends Error {
   override name = 'NetworkError';
 }
 
+export class SessionEndedError extends Error {
+  override name = 'SessionEndedError';
+}
+
 export function hasStatus(error: unknown, status: number): error is ApiError {
   return error instanceof ApiError && error.problem.status === status;
 }

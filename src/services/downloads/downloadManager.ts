@@ -1,3 +1,4 @@
+import { unionBy } from 'es-toolkit/array';
 import type { StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
@@ -22,6 +23,8 @@ export interface DownloadManager {
   refreshOutdatedDownloads: () => Promise<void>;
   cancelDownload: (downloadId: string) => void;
   deleteDownload: (downloadId: string) => Promise<void>;
+  /** Also cancels the running ones. A download whose tiles remain is cleaned up at the next launch. */
+  deleteTripDownloads: () => Promise<unknown>;
   /** Removes the data of downloads and deletions that were running when the app last ended. */
   removeInterruptedDownloads: () => Promise<unknown>;
 }
@@ -48,11 +51,14 @@ export function createDownloadManager(options: DownloadManagerOptions): Download
     return repository.removeDownload(downloadId);
   }
 
-  function deleteEarlierTripDownloads({ id, tripId }: Download): Promise<unknown> {
-    const earlierDownloads = store
-      .getState()
-      .downloads.filter((other) => tripId && other.tripId === tripId && other.id !== id);
-    return Promise.allSettled(earlierDownloads.map((other) => deleteDownload(other.id)));
+  function deleteMatchingDownloads(isMatch: (plan: DownloadPlan) => boolean): Promise<unknown> {
+    const runningPlans = jobsStore.getState().jobs.map(({ plan }) => plan);
+    const plans = unionBy<DownloadPlan, string>(
+      store.getState().downloads,
+      runningPlans,
+      ({ id }) => id,
+    );
+    return Promise.allSettled(plans.filter(isMatch).map(({ id }) => deleteDownload(id)));
   }
 
   async function startDownload(plan: DownloadPlan): Promise<Download | undefined> {
@@ -65,7 +71,9 @@ export function createDownloadManager(options: DownloadManagerOptions): Download
         throw error;
       }
     });
-    if (download) await deleteEarlierTripDownloads(download);
+    if (download?.tripId) {
+      await deleteMatchingDownloads(({ id, tripId }) => tripId === plan.tripId && id !== plan.id);
+    }
     return download;
   }
 
@@ -121,6 +129,7 @@ export function createDownloadManager(options: DownloadManagerOptions): Download
     refreshOutdatedDownloads,
     cancelDownload: cancelJob,
     deleteDownload,
+    deleteTripDownloads: () => deleteMatchingDownloads(({ tripId }) => tripId !== undefined),
     removeInterruptedDownloads,
   };
 }
