@@ -112,6 +112,20 @@ describe('preview card', () => {
     expect(await screen.findByText('Two couples saw red eyes by the road.')).toBeOnTheScreen();
   });
 
+  it('closes, and its pin leaves, when Case Detail finds the case unpublished', async () => {
+    await server.createCase({ title: 'Mothman' });
+    const { map } = await openMap(['Mothman']);
+    map.pressPin('Mothman');
+    await server.runSql("UPDATE cases SET status = 'unpublished'");
+    await pressButton(/Mothman/);
+    await screen.findByText('No longer listed');
+
+    await pressButton('Back');
+
+    await waitFor(() => expect(map.getPinTitles()).toEqual([]));
+    expect(screen.queryByRole('button', { name: 'Directions' })).toBeNull();
+  });
+
   if (Platform.OS === 'android') {
     it('closes on the hardware Back button', async () => {
       await server.createCase({ title: 'Mothman' });

@@ -77,6 +77,21 @@ it('keeps an unpublished case as "No longer listed"', async () => {
   expect(await screen.findByText('No longer listed')).toBeOnTheScreen();
 });
 
+it('drops "No longer listed" from the row once Case Detail loads the republished case', async () => {
+  await openSavedList();
+  await server.runSql("UPDATE cases SET status = 'unpublished'");
+  await returnToForeground();
+  await screen.findByText('No longer listed');
+  await server.runSql("UPDATE cases SET status = 'approved'");
+  await pressButton(/Mothman/);
+  await screen.findByRole('button', { name: 'Directions' });
+
+  await pressButton('Back');
+
+  await expectCaseTitles(['Mothman']);
+  expect(screen.queryByText('No longer listed')).toBeNull();
+});
+
 it('sends a queued Save after the token expires and the user signs in again', async () => {
   const { id } = await server.createCase();
   const user = await server.createUser();

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { QUERY_KEYS } from '@/constants/queryKeys';
 import type { User } from '@/models/account';
 import type { Subscription } from '@/models/premium';
@@ -29,7 +31,8 @@ export async function mirrorSubscription(runtime: AppRuntime): Promise<void> {
   const subscription = await runtime.billing.getStatus();
   const { user } = runtime.stores.session.getState();
   if (!user || !subscription) return;
-  if (readRecord(runtime.storage, UNCONFIRMED_KEY) || hasSubscriptionChanged(user, subscription)) {
+  const isUnconfirmed = readRecord(runtime.storage, UNCONFIRMED_KEY, z.boolean());
+  if (isUnconfirmed || hasSubscriptionChanged(user, subscription)) {
     await redeemSubscription(runtime, subscription);
   }
 }

@@ -1,16 +1,20 @@
-import { createStore, type StateCreator, type StoreApi } from 'zustand';
+import type { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand';
 
 import type { KeyValueStorage } from '@/models/dependencies';
 import { readRecord, writeRecord } from '@/services/storage/records';
 
-/** A store that starts from the record at `key` and writes every change to it synchronously. */
+/**
+ * A store that starts from the record at `key` and writes every change to it synchronously. Each
+ * field of `schema` gives its default with `catch`, so that a damaged field resets no other.
+ */
 export function createPersistedStore<State>(
   storage: KeyValueStorage,
   key: string,
-  createState: StateCreator<State>,
+  schema: z.ZodType<State>,
 ): StoreApi<State> {
-  const store = createStore(createState);
-  store.setState(readRecord<Partial<State>>(storage, key) ?? {});
+  const store = createStore(() => schema.parse({}));
+  store.setState(readRecord(storage, key, schema) ?? {});
   store.subscribe((state) => writeRecord(storage, key, state));
   return store;
 }

@@ -1,9 +1,10 @@
+import { z } from 'zod';
 import type { StoreApi } from 'zustand';
 
 import type { CaseFormValues } from '@/models/caseForm';
 import type { NewComment } from '@/models/community';
 import type { KeyValueStorage, PhotoFiles } from '@/models/dependencies';
-import { USER_KEY_PREFIX } from '@/services/storage/records';
+import { createPartialSchema, USER_KEY_PREFIX } from '@/services/storage/records';
 
 import { createPersistedStore } from './createPersistedStore';
 
@@ -17,12 +18,24 @@ export interface DraftState {
   pickerRoute: { name: string; params?: object } | null;
 }
 
+const caseFormSchema = createPartialSchema<CaseFormValues>({
+  title: z.string(),
+  story: z.string(),
+  accessNote: z.string(),
+  safetyNote: z.string(),
+  photos: z.array(z.object({})),
+});
+const commentSchema = createPartialSchema<NewComment>({ text: z.string() });
+const routeSchema = z.object({ name: z.string(), params: z.looseObject({}).optional() });
+
+const stateSchema: z.ZodType<DraftState> = z.object({
+  caseForms: z.record(z.string(), caseFormSchema.optional().catch(undefined)).catch({}),
+  comments: z.record(z.string(), commentSchema.optional().catch(undefined)).catch({}),
+  pickerRoute: routeSchema.nullable().catch(null),
+});
+
 export function createDraftStore(storage: KeyValueStorage): StoreApi<DraftState> {
-  return createPersistedStore<DraftState>(storage, `${USER_KEY_PREFIX}drafts`, () => ({
-    caseForms: {},
-    comments: {},
-    pickerRoute: null,
-  }));
+  return createPersistedStore(storage, `${USER_KEY_PREFIX}drafts`, stateSchema);
 }
 
 /** Undefined `values` delete the draft. */

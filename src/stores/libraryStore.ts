@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { StoreApi } from 'zustand';
 
 import type { KeyValueStorage } from '@/models/dependencies';
@@ -22,14 +23,28 @@ export function getVisibleCaseIds(state: LibraryState, list: keyof Library): str
     .map(([caseId]) => caseId);
 }
 
+const timesSchema = z.record(z.string(), z.string());
+const actionSchema = z.object({ caseId: z.string(), createdAt: z.string() });
+const queueSchema = z.array(
+  z.discriminatedUnion('type', [
+    actionSchema.extend({ type: z.literal(['save', 'unsave']) }),
+    actionSchema.extend({
+      type: z.literal('found'),
+      position: z.object({ lat: z.number(), lng: z.number() }),
+    }),
+  ]),
+);
+
+const stateSchema: z.ZodType<LibraryState> = z.object({
+  confirmed: z.object({ saved: timesSchema, found: timesSchema }).catch({ saved: {}, found: {} }),
+  queue: queueSchema.catch([]),
+});
+
 export function createLibraryStore(
   storage: KeyValueStorage,
   caseCache: CaseCache,
 ): StoreApi<LibraryState> {
-  const store = createPersistedStore<LibraryState>(storage, LIBRARY_KEY, () => ({
-    confirmed: { saved: {}, found: {} },
-    queue: [],
-  }));
+  const store = createPersistedStore(storage, LIBRARY_KEY, stateSchema);
   store.subscribe(({ confirmed, queue }) =>
     caseCache.setReferences(LIBRARY_KEY, [
       ...Object.keys(confirmed.saved),

@@ -1,8 +1,9 @@
+import { z } from 'zod';
 import type { StoreApi } from 'zustand';
 
 import type { User } from '@/models/account';
 import type { KeyValueStorage } from '@/models/dependencies';
-import { USER_KEY_PREFIX } from '@/services/storage/records';
+import { createPartialSchema, USER_KEY_PREFIX } from '@/services/storage/records';
 
 import { createPersistedStore } from './createPersistedStore';
 
@@ -26,11 +27,19 @@ export function hasActiveSession(state: SessionState): boolean {
   return getActiveUserId(state) !== undefined;
 }
 
+const userSchema = createPartialSchema<User>({
+  id: z.string(),
+  displayName: z.string(),
+  premiumExpiresAt: z.iso.datetime().nullable(),
+});
+
+const stateSchema: z.ZodType<SessionState> = z.object({
+  user: userSchema.nullable().catch(null),
+  isExpired: z.boolean().catch(false),
+  signedInAtMs: z.number().catch(0),
+  celebratedCodes: z.array(z.string()).catch([]),
+});
+
 export function createSessionStore(storage: KeyValueStorage): StoreApi<SessionState> {
-  return createPersistedStore<SessionState>(storage, `${USER_KEY_PREFIX}session`, () => ({
-    user: null,
-    isExpired: false,
-    signedInAtMs: 0,
-    celebratedCodes: [],
-  }));
+  return createPersistedStore(storage, `${USER_KEY_PREFIX}session`, stateSchema);
 }

@@ -4,6 +4,8 @@ import { STATE_NAMES } from '@/constants/states';
 import type { CaseSummary } from '@/models/case';
 import type { Searchable } from '@/models/download';
 
+import { toCaseSummary } from './case';
+
 const ABBREVIATIONS = new Map([
   ['st', 'saint'],
   ['ste', 'sainte'],
@@ -56,21 +58,6 @@ export function parseSearchTerms(query: string): SearchTerm[] {
   return [literalTerm, { text: normalizeSearchText(name), state }];
 }
 
-/** Copies only the summary's fields, because `source` may be a full case. */
 export function toSearchableCase(source: CaseSummary): Searchable<CaseSummary> {
-  return {
-    id: source.id,
-    title: source.title,
-    searchText: normalizeSearchText(source.title),
-    category: source.category,
-    locality: source.locality,
-    lat: source.lat,
-    lng: source.lng,
-    accessLat: source.accessLat,
-    accessLng: source.accessLng,
-    accessType: source.accessType,
-    verification: source.verification,
-    coverScene: source.coverScene,
-    thumbnailUrl: source.thumbnailUrl,
-  };
+  return { ...toCaseSummary(source), searchText: normalizeSearchText(source.title) };
 }

@@ -5,6 +5,7 @@ import type { Case, CaseSummary } from '@/models/case';
 import type { AppRuntime } from '@/runtime/appRuntime';
 import { getCase } from '@/services/api/cases';
 import { hasStatus } from '@/services/api/errors';
+import { getCaseStatus } from '@/utils/case';
 
 import { useRuntime } from '../common/useRuntime';
 
@@ -15,14 +16,15 @@ async function loadCase(
 ): Promise<Case | CaseSummary> {
   try {
     const fullCase = await getCase(api, caseId, signal);
+    caseCache.putCase(fullCase);
     caseCache.recordView(fullCase);
     return fullCase;
   } catch (error) {
     if (!hasStatus(error, 404)) throw error;
     caseCache.markUnlisted(caseId);
-    const unlistedCase = caseCache.getCase(caseId);
-    if (!unlistedCase) throw error;
-    return unlistedCase;
+    const cachedCase = caseCache.getCase(caseId);
+    if (!cachedCase) throw error;
+    return cachedCase;
   }
 }
 
@@ -31,7 +33,15 @@ export function useCase(caseId: string): UseQueryResult<Case | CaseSummary> {
   const runtime = useRuntime();
   return useQuery({
     queryKey: [QUERY_KEYS.cases, 'detail', caseId],
-    queryFn: ({ signal }) => loadCase(runtime, caseId, signal),
+    queryFn: async ({ client, signal }) => {
+      const previousCase = runtime.caseCache.getCase(caseId);
+      const caseRecord = await loadCase(runtime, caseId, signal);
+      // The map and the lists under this screen were loaded with the previous status.
+      if (previousCase && getCaseStatus(previousCase) !== getCaseStatus(caseRecord)) {
+        void client.invalidateQueries({ queryKey: [QUERY_KEYS.cases] }, { cancelRefetch: false });
+      }
+      return caseRecord;
+    },
     initialData: () => runtime.caseCache.getCase(caseId),
     initialDataUpdatedAt: 0,
     // `caseCache` has other writers, so an unused in-memory copy could be older than it.

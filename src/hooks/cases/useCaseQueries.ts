@@ -42,13 +42,19 @@ function getQueryMeta(coverage: Coverage): QueryMeta {
 
 /** Each area has its own query key, so a slow reply never overwrites a newer one. */
 export function useMapMarkers(area: AreaQuery | undefined): MapMarkersQuery {
-  const { api } = useRuntime();
+  const { api, caseCache } = useRuntime();
   const catalog = useOfflineCatalog();
   const { bbox, filter } = area ?? {};
   const coverage = bbox ? catalog.getCoverage(bbox) : 'none';
   const query = useQuery({
     queryKey: [QUERY_KEYS.cases, 'markers', area],
-    queryFn: area ? ({ signal }) => getMapMarkers(api, area, signal) : skipToken,
+    queryFn: area
+      ? async ({ signal }) => {
+          const markers = await getMapMarkers(api, area, signal);
+          caseCache.updateCases(markers.pins);
+          return markers;
+        }
+      : skipToken,
     meta: getQueryMeta(coverage),
   });
 
@@ -71,12 +77,21 @@ export function useMapMarkers(area: AreaQuery | undefined): MapMarkersQuery {
   return { markers: offlineData && !keepsClusters ? offlineData : lastReply, offlineCoverage };
 }
 
-function useCaseList<Item>(
-  options: PagedQueryOptions<Item>,
+function useCaseList<Item extends CaseSummary>(
+  { queryKey, getPage }: PagedQueryOptions<Item>,
   coverage: Coverage,
   listOfflineCases: () => Item[],
 ): ListQuery<Item> {
-  const query = usePagedQuery({ ...options, meta: getQueryMeta(coverage) });
+  const { caseCache } = useRuntime();
+  const query = usePagedQuery({
+    queryKey,
+    getPage: async (request) => {
+      const page = await getPage(request);
+      caseCache.updateCases(page.items);
+      return page;
+    },
+    meta: getQueryMeta(coverage),
+  });
   const { offlineData, offlineCoverage } = useOfflineFallback(query, coverage, listOfflineCases);
   if (!offlineData) return query;
 
@@ -121,12 +136,16 @@ export function useSearchResults(
   searchText: string,
   resultKinds: (keyof SearchResults)[],
 ): SearchQuery {
-  const { api } = useRuntime();
+  const { api, caseCache } = useRuntime();
   const catalog = useOfflineCatalog();
   const coverage = useDownloads().length > 0 ? 'partial' : 'none';
   const query = useQuery({
     queryKey: [QUERY_KEYS.cases, 'search', searchText],
-    queryFn: ({ signal }) => searchPlaces(api, searchText, signal),
+    queryFn: async ({ signal }) => {
+      const results = await searchPlaces(api, searchText, signal);
+      caseCache.updateCases(results.cases);
+      return results;
+    },
     placeholderData: keepPreviousData,
     meta: getQueryMeta(coverage),
   });

@@ -1,4 +1,5 @@
 import { noop, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keyBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -9,6 +10,7 @@ import type { Library } from '@/models/library';
 import { getVisibleCaseIds, getVisibleLibrary } from '@/stores/libraryStore';
 
 import { useCurrentUserId, useHasActiveSession } from '../account/useSession';
+import { useUserCases } from '../cases/useUserCases';
 import { useRuntime, useStores } from '../common/useRuntime';
 
 /** Runs the sync engine on sign-in, on foreground and on reconnect. The data goes to the store. */
@@ -49,12 +51,14 @@ export function useLibraryCaseIds(list: keyof Library): string[] {
   );
 }
 
-/** Newest first. The sync engine writes a case to `caseCache` before it updates the store. */
+/** Newest first. */
 export function useLibraryCases(list: keyof Library): CaseSummary[] {
-  const { caseCache, stores } = useRuntime();
-  const state = useStore(stores.library);
-  return useMemo(
-    () => getVisibleCaseIds(state, list).flatMap((caseId) => caseCache.getCase(caseId) ?? []),
-    [caseCache, list, state],
-  );
+  const { caseCache } = useRuntime();
+  const caseIds = useLibraryCaseIds(list);
+  const userCases = useUserCases();
+  return useMemo(() => {
+    const casesById = keyBy(userCases, ({ id }) => id);
+    // `userCases` lacks a case when the record of its references is damaged.
+    return caseIds.flatMap((caseId) => casesById[caseId] ?? caseCache.getCase(caseId) ?? []);
+  }, [caseCache, caseIds, userCases]);
 }

@@ -28,7 +28,7 @@ export function useSaveToggle(caseSummary: CaseSummary): {
 
   function enqueueToggle(): void {
     playTapHaptic();
-    caseCache.putCase(caseSummary);
+    caseCache.addCase(caseSummary);
     void syncEngine.enqueueAction({
       type: isSaved ? 'unsave' : 'save',
       caseId: caseSummary.id,
@@ -55,7 +55,7 @@ export function useMarkFound(caseSummary: CaseSummary): {
         return showToast({ message: ERROR_MESSAGES.too_far_from_case });
       }
       playSuccessHaptic();
-      caseCache.putCase(caseSummary);
+      caseCache.addCase(caseSummary);
       void syncEngine.enqueueAction({
         type: 'found',
         caseId: caseSummary.id,

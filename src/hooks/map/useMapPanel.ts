@@ -3,8 +3,10 @@ import { useState } from 'react';
 import type { CaseSummary, Place } from '@/models/case';
 import type { BoundingBox } from '@/models/geo';
 import type { CameraTarget } from '@/models/map';
+import { isListedCase } from '@/utils/case';
 import { canSplitCluster } from '@/utils/mapCamera';
 
+import { useUserCase } from '../cases/useUserCases';
 import { useStores } from '../common/useRuntime';
 import { TOWN_ZOOM } from './useMapCamera';
 
@@ -12,7 +14,7 @@ const STATE_ZOOM = 5;
 const CASE_ZOOM = 11;
 
 /** What the Map screen shows over the map. */
-export type MapPanel =
+type MapPanel =
   | { kind: 'controls' | 'search' | 'list' }
   | { kind: 'preview'; caseSummary: CaseSummary }
   | { kind: 'cluster'; bbox: BoundingBox };
@@ -26,9 +28,20 @@ interface MapPanelControls {
   showCluster: (bbox: BoundingBox) => void;
 }
 
+/** A preview follows the phone's copy of its case, so that it never directs to an unlisted one. */
+function usePanelState(): [MapPanel, (panel: MapPanel) => void] {
+  const [panel, setPanel] = useState<MapPanel>({ kind: 'controls' });
+  const caseSummary = useUserCase(panel.kind === 'preview' ? panel.caseSummary.id : undefined);
+  if (!caseSummary) return [panel, setPanel];
+  return [
+    isListedCase(caseSummary) ? { kind: 'preview', caseSummary } : { kind: 'controls' },
+    setPanel,
+  ];
+}
+
 export function useMapPanel(moveCamera: (target: CameraTarget) => void): MapPanelControls {
   const { preferences } = useStores();
-  const [panel, openPanel] = useState<MapPanel>({ kind: 'controls' });
+  const [panel, openPanel] = usePanelState();
 
   function closePanel(): void {
     openPanel({ kind: 'controls' });

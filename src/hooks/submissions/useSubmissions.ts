@@ -9,9 +9,11 @@ import { type ApiMutation, useApiMutation } from '@/hooks/common/useApiMutation'
 import { useDebouncedState } from '@/hooks/common/useDebouncedState';
 import { type PagedQuery, usePagedQuery } from '@/hooks/common/usePagedQuery';
 import { useRuntime } from '@/hooks/common/useRuntime';
+import type { PageRequest } from '@/models/api';
 import type { Case } from '@/models/case';
 import { type CaseFormControl, caseFormSchema } from '@/models/caseForm';
 import type { DuplicateCase, SubmissionPage } from '@/models/community';
+import type { AppRuntime } from '@/runtime/appRuntime';
 import { getCase } from '@/services/api/cases';
 import {
   listDuplicateCases,
@@ -21,12 +23,21 @@ import {
 
 const DUPLICATE_DEBOUNCE_MS = 400;
 
+async function loadSubmissions(
+  { api, caseCache }: AppRuntime,
+  request: PageRequest,
+): Promise<SubmissionPage> {
+  const page = await listSubmissions(api, request);
+  caseCache.updateCases(page.items);
+  return page;
+}
+
 /** The first page, with the user's pending count. */
 export function useRecentSubmissions(): UseQueryResult<SubmissionPage> {
-  const { api } = useRuntime();
+  const runtime = useRuntime();
   return useQuery({
     queryKey: [QUERY_KEYS.submissions, 'recent', useCurrentUserId()],
-    queryFn: ({ signal }) => listSubmissions(api, { signal }),
+    queryFn: ({ signal }) => loadSubmissions(runtime, { signal }),
     enabled: useHasActiveSession(),
     // Profile stays mounted, so this reloads the statuses each time that it comes into view.
     subscribed: useIsFocused(),
@@ -36,10 +47,10 @@ export function useRecentSubmissions(): UseQueryResult<SubmissionPage> {
 }
 
 export function useSubmissions(): PagedQuery<Case> {
-  const { api } = useRuntime();
+  const runtime = useRuntime();
   return usePagedQuery({
     queryKey: [QUERY_KEYS.submissions, 'all', useCurrentUserId()],
-    getPage: (request) => listSubmissions(api, request),
+    getPage: (request) => loadSubmissions(runtime, request),
     staleTime: 0,
   });
 }

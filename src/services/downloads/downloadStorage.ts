@@ -1,10 +1,12 @@
+import { z } from 'zod';
+
 import type { CaseSummary } from '@/models/case';
 import type { KeyValueStorage } from '@/models/dependencies';
 import type { DownloadContent, DownloadedPlace, DownloadIndex } from '@/models/download';
 import { normalizeSearchText, toSearchableCase } from '@/utils/searchText';
 
 import type { CaseCache } from '../storage/caseCache';
-import { createRecordTable } from '../storage/records';
+import { createPartialSchema, createRecordTable } from '../storage/records';
 
 /** Keeps each download's full cases in `caseCache`, and its index in a record of its own. */
 export interface DownloadStorage {
@@ -14,6 +16,12 @@ export interface DownloadStorage {
   writeContent: (downloadId: string, content: DownloadContent) => void;
   removeContent: (downloadId: string) => void;
 }
+
+// Checking each of thousands of items would delay the first query.
+const indexSchema = createPartialSchema<DownloadIndex>({
+  cases: z.custom(Array.isArray),
+  places: z.custom(Array.isArray),
+});
 
 function getOwner(downloadId: string): string {
   return `downloads/${downloadId}`;
@@ -30,7 +38,7 @@ export function createDownloadStorage(
   storage: KeyValueStorage,
   caseCache: CaseCache,
 ): DownloadStorage {
-  const storedIndexes = createRecordTable<DownloadIndex>(storage, 'download-indexes');
+  const storedIndexes = createRecordTable(storage, 'download-indexes', indexSchema);
   const loadedIndexes = new Map<string, DownloadIndex>();
 
   function getCaseIds(downloadId: string): string[] {

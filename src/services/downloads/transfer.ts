@@ -66,9 +66,7 @@ async function updateMissingUserCases(
     .filter((userCase) => boxes.some((bbox) => containsPoint(bbox, userCase)));
   for (const { id } of missingCases) {
     try {
-      const currentCase = await getCase(api, id, signal);
-      // A sign-out during the request may have released the case.
-      if (caseCache.getCase(id)) caseCache.putCase(currentCase);
+      caseCache.updateCases([await getCase(api, id, signal)]);
     } catch (error) {
       if (!hasStatus(error, 404)) throw error;
       caseCache.markUnlisted(id);

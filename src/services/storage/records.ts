@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '@/models/dependencies';
 
 /** Raise this, and migrate older records in `readRecord`, when a stored shape changes. */
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 /** Sign-out removes every record whose key starts with this. */
 export const USER_KEY_PREFIX = 'user/';
@@ -11,7 +11,7 @@ export const USER_KEY_PREFIX = 'user/';
 const envelopeSchema = z.object({ version: z.literal(STORAGE_FORMAT_VERSION), value: z.unknown() });
 
 /** JSON records of one type, each under its own key: `<tableName>/<id>`. */
-export interface RecordTable<Value> {
+interface RecordTable<Value> {
   /** Returns undefined for a missing or damaged record. */
   get: (id: string) => Value | undefined;
   set: (id: string, value: Value) => void;
@@ -19,11 +19,23 @@ export interface RecordTable<Value> {
   getIds: () => string[];
 }
 
-export function readRecord<Value>(storage: KeyValueStorage, key: string): Value | undefined {
+/** For a type that is declared elsewhere: checks only the fields in `shape`, and keeps the rest. */
+export function createPartialSchema<Value>(
+  shape: Partial<Record<keyof Value, z.ZodType>>,
+): z.ZodType<Value> {
+  const schema = z.object(shape as z.ZodRawShape);
+  return z.custom<Value>((value) => schema.safeParse(value).success);
+}
+
+export function readRecord<Value>(
+  storage: KeyValueStorage,
+  key: string,
+  schema: z.ZodType<Value>,
+): Value | undefined {
   const json = storage.getString(key);
   if (json === undefined) return undefined;
   try {
-    return envelopeSchema.parse(JSON.parse(json)).value as Value;
+    return schema.parse(envelopeSchema.parse(JSON.parse(json)).value);
   } catch {
     // A damaged record reads as a missing one, so that its next write replaces it.
     return undefined;
@@ -43,10 +55,11 @@ export function removeUserRecords(storage: KeyValueStorage): void {
 export function createRecordTable<Value>(
   storage: KeyValueStorage,
   tableName: string,
+  schema: z.ZodType<Value>,
 ): RecordTable<Value> {
   const prefix = `${tableName}/`;
   return {
-    get: (id) => readRecord(storage, prefix + id),
+    get: (id) => readRecord(storage, prefix + id, schema),
     set: (id, value) => writeRecord(storage, prefix + id, value),
     remove: (id) => storage.remove(prefix + id),
     getIds: () =>

@@ -1,10 +1,20 @@
+import { z } from 'zod';
+
 import type { KeyValueStorage } from '@/models/dependencies';
 import type { Trip } from '@/models/trip';
 
 import type { CaseCache } from './caseCache';
-import { createRecordTable, USER_KEY_PREFIX } from './records';
+import { createPartialSchema, createRecordTable, USER_KEY_PREFIX } from './records';
 
 const TABLE_NAME = `${USER_KEY_PREFIX}trips`;
+
+const recordSchema = createPartialSchema<Omit<Trip, 'stops'>>({
+  id: z.string(),
+  name: z.string(),
+  stopIds: z.array(z.string()),
+  legs: z.array(z.object({})),
+  corridorBoxes: z.array(z.array(z.number())),
+});
 
 /** The phone's copy of the user's trips, one record each. Their stops live in `CaseCache`. */
 export interface TripCache {
@@ -15,7 +25,7 @@ export interface TripCache {
 }
 
 export function createTripCache(storage: KeyValueStorage, caseCache: CaseCache): TripCache {
-  const records = createRecordTable<Omit<Trip, 'stops'>>(storage, TABLE_NAME);
+  const records = createRecordTable(storage, TABLE_NAME, recordSchema);
 
   function getTrip(tripId: string): Trip | undefined {
     const record = records.get(tripId);
