@@ -14,17 +14,19 @@ export function subscribeToDeviceEvents({ api, network, stores }: AppRuntime): (
   const appStateSubscription = AppState.addEventListener('change', (appState) =>
     focusManager.setFocused(appState === 'active'),
   );
-  const unsubscribeFromStore = connectivity.subscribe((state) =>
-    onlineManager.setOnline(isOnline(state)),
-  );
-  const unsubscribeFromNetwork = network.subscribeToConnectivity((isConnected) =>
-    connectivity.setState({ isConnected, isApiReachable: isConnected }),
-  );
+  const unsubscribeFromStore = connectivity.subscribe((state) => {
+    if (!isOnline(state)) onlineManager.setOnline(false);
+  });
+  const unsubscribeFromNetwork = network.subscribeToConnectivity((isConnected) => {
+    connectivity.setState({ isConnected, isApiReachable: isConnected });
+    onlineManager.setOnline(isConnected);
+  });
 
-  // The system reports no event when a weak signal recovers. `api` records the probe's outcome.
+  // The system reports no event when a weak signal recovers. Only this probe counts as a reconnect:
+  // if any reply did, one failing and one working route would refetch each other without a pause.
   const probeTimer = setInterval(() => {
-    const { isConnected, isApiReachable } = connectivity.getState();
-    if (isConnected && !isApiReachable) checkHealth(api).catch(noop);
+    if (!connectivity.getState().isConnected || onlineManager.isOnline()) return;
+    checkHealth(api).then(() => onlineManager.setOnline(true), noop);
   }, REACHABILITY_PROBE_INTERVAL_MS);
 
   return () => {
