@@ -82,6 +82,21 @@ describe('Download this area', () => {
     expect(await screen.findByText(/is ready to use offline/)).toBeOnTheScreen();
   });
 
+  it('withdraws Retry when the user starts the failed download again', async () => {
+    const device = await renderApp();
+    await openDownloadSheet();
+    await screen.findByRole('button', { name: 'Start download' });
+    device.failRequests('POST /downloads', 'lost_response', 1);
+    await pressButton('Start download');
+    await screen.findByRole('button', { name: 'Retry' });
+    device.delayNextResponse('POST /downloads');
+
+    await pressButton('Start download');
+
+    await screen.findByText('0%');
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  });
+
   it('downloads the cases without a Mapbox token, and says so', async () => {
     const device = await renderApp();
     Object.assign(device.dependencies, { tileStore: null });

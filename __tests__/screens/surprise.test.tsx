@@ -12,16 +12,16 @@ import {
   setUpApp,
   TEST_POINT,
 } from '../support';
-import { createStops, expectServerStopTitles } from '../support/testTrips';
+import { createStops, expectServerStopTitles, getServerTrips } from '../support/testTrips';
 
 setUpApp();
 
 async function openSurpriseMe(permission: 'precise' | 'denied' = 'precise') {
   const user = await server.createUser({ isPremium: true });
-  await renderApp({ user, permission });
+  const device = await renderApp({ user, permission });
   await openTab('Trips');
   await pressButton('Surprise Me');
-  return user;
+  return { user, device };
 }
 
 it('draws only cases of the chosen categories', async () => {
@@ -30,7 +30,7 @@ it('draws only cases of the chosen categories', async () => {
     { title: 'Bridge', category: 'cryptid', ...offsetNorth(TEST_POINT, 10_000) },
     { title: 'Cave', category: 'cryptid', ...offsetNorth(TEST_POINT, 15_000) },
   ]);
-  const user = await openSurpriseMe();
+  const { user } = await openSurpriseMe();
   await pressCheckbox('Cryptid');
 
   await pressButton('Build my trip');
@@ -52,7 +52,7 @@ it('asks for a wider range when one case lies within the chosen distance', async
 it('starts from a searched place when location is off', async () => {
   await server.createPlace({ name: 'Point Pleasant', state: 'WV' });
   await createStops(['Asylum', 'Bridge']);
-  const user = await openSurpriseMe('denied');
+  const { user } = await openSurpriseMe('denied');
   await pressButton('a place you choose');
   await enterText('Town or ZIP code', 'point');
   await pressButton('Point Pleasant, WV');
@@ -60,4 +60,17 @@ it('starts from a searched place when location is off', async () => {
   await pressButton('Build my trip');
 
   await expectServerStopTitles(user, ['Asylum', 'Bridge']);
+});
+
+it('creates one trip when the reply is lost and the user builds it again', async () => {
+  await createStops(['Asylum', 'Bridge']);
+  const { user, device } = await openSurpriseMe();
+  device.failRequests('POST /trips/surprise', 'lost_response', 1);
+  await pressButton('Build my trip');
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await pressButton('Build my trip');
+
+  await screen.findByText('Achievement unlocked');
+  expect(await getServerTrips(user)).toHaveLength(1);
 });

@@ -18,9 +18,11 @@ function getCompletionMessage({ name, hasTiles, tilePlan }: Download): string {
 
 export function useStartDownload(): DownloadMutation<DownloadPlan> {
   const { downloadManager } = useRuntime();
-  const { showToast } = useToast();
+  const { showToast, hideToast } = useToast();
   return useMutation({
     mutationFn: downloadManager.startDownload,
+    // The Retry of an earlier attempt would download the area a second time.
+    onMutate: hideToast,
     onSuccess: (download) => {
       if (!download) return;
       playSuccessHaptic();

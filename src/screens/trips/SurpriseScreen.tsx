@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,9 +14,8 @@ import { OriginLine } from '@/components/search/OriginLine';
 import { OriginPicker } from '@/components/search/OriginPicker';
 import { BudgetSlider } from '@/components/trips/BudgetSlider';
 import { spacing } from '@/constants/theme';
-import { useRuntime } from '@/hooks/common/useRuntime';
 import { useOrigin } from '@/hooks/location/useOrigin';
-import { useTripCreation } from '@/hooks/trips/useTripCreation';
+import { useSurpriseTrip } from '@/hooks/trips/useSurpriseTrip';
 import type { ScreenProps } from '@/models/navigation';
 import type { SurpriseRequest } from '@/models/trip';
 import { EMPTY_FILTER } from '@/stores/filterStore';
@@ -36,14 +34,13 @@ export function SurpriseScreen({ navigation }: ScreenProps<'Surprise'>): ReactEl
   const [distanceMi, setDistanceMi] = useState(100);
   const [durationH, setDurationH] = useState(3);
   const [filter, setFilter] = useState(EMPTY_FILTER);
-  const { isPending, runMutation } = useTripCreation(useRuntime().tripManager.createSurpriseTrip, {
-    onSuccess: ({ id }) => navigation.replace('TripDetail', { tripId: id }),
-  });
+  const { isPending, runMutation } = useSurpriseTrip(({ id }) =>
+    navigation.replace('TripDetail', { tripId: id }),
+  );
 
   function buildTrip(): void {
     if (origin.status !== 'known') return setIsPickerOpen(true);
     runMutation({
-      id: randomUUID(),
       origin: toEndpoint(origin.coordinates),
       categories: filter.categories,
       accessType: filter.isOpenAnyTime ? 'any_time' : undefined,
