@@ -175,6 +175,17 @@ describe('search', () => {
     expect(map.getCamera()).toMatchObject(ROSWELL);
   });
 
+  it('stays at town zoom when the searched place becomes the first origin', async () => {
+    await server.createPlace({ name: 'Roswell', state: 'NM', ...ROSWELL });
+    const { map } = await openMap([], { permission: 'denied' });
+    await pressButton('Search places and cases');
+    await enterText('Place or case', 'roswell');
+
+    await pressButton('Roswell, NM');
+
+    expect(map.getCamera()).toEqual({ ...ROSWELL, zoom: 9.5 });
+  });
+
   it('says when nothing matches', async () => {
     await renderApp();
     await pressButton('Search places and cases');

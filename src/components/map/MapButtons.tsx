@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SubmitCaseButton } from '@/components/submissions/SubmitCaseButton';
-import { useLocateUser } from '@/hooks/map/useMapCamera';
+import { useLocateUser } from '@/hooks/map/useLocateUser';
 import type { BoundingBox } from '@/models/geo';
 import type { CameraTarget } from '@/models/map';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/common/RoundButton';
 import { SearchOverlay } from '@/components/search/SearchOverlay';
 import { spacing } from '@/constants/theme';
-import { useLocateUser } from '@/hooks/map/useMapCamera';
+import { useLocateUser } from '@/hooks/map/useLocateUser';
 import { NEIGHBORHOOD_ZOOM } from '@/hooks/submissions/usePickerCamera';
 import type { Coordinates } from '@/models/geo';
 

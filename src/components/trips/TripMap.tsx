@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 
+import { CONTIGUOUS_US, REGION_ZOOM } from '@/constants/map';
 import { useRuntime } from '@/hooks/common/useRuntime';
 import { useOrigin } from '@/hooks/location/useOrigin';
 import { usePosition } from '@/hooks/location/usePosition';
-import { CONTIGUOUS_US, REGION_ZOOM } from '@/hooks/map/useMapCamera';
 import type { CameraTarget, MapInsets, MapViewHandle } from '@/models/map';
 import type { Trip } from '@/models/trip';
 import { getRouteLegs, getTripBoundingBox, getTripWaypoints } from '@/utils/trip';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { TOWN_ZOOM } from '@/constants/map';
 import type { CaseSummary, Place } from '@/models/case';
 import type { BoundingBox } from '@/models/geo';
 import type { CameraTarget } from '@/models/map';
@@ -8,7 +9,6 @@ import { canSplitCluster } from '@/utils/mapCamera';
 
 import { useUserCase } from '../cases/useUserCases';
 import { useStores } from '../common/useRuntime';
-import { TOWN_ZOOM } from './useMapCamera';
 
 const STATE_ZOOM = 5;
 const CASE_ZOOM = 11;

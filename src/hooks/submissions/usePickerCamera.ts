@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 
+import { CONTIGUOUS_US } from '@/constants/map';
 import { useDebouncedState } from '@/hooks/common/useDebouncedState';
 import { useOrigin } from '@/hooks/location/useOrigin';
 import { usePosition } from '@/hooks/location/usePosition';
-import { CONTIGUOUS_US } from '@/hooks/map/useMapCamera';
 import type { Coordinates } from '@/models/geo';
 import type { MapViewHandle, MapViewport, MapViewProps } from '@/models/map';
 import { roundCoordinates } from '@/utils/coordinates';

@@ -14,23 +14,19 @@ import { SearchOverlay } from '@/components/search/SearchOverlay';
 import { useBottomInset } from '@/hooks/common/useBottomInset';
 import { useRuntime } from '@/hooks/common/useRuntime';
 import { useTrackedPosition } from '@/hooks/location/usePosition';
-import { useInitialCamera } from '@/hooks/map/useMapCamera';
 import { useMapContent } from '@/hooks/map/useMapContent';
 import { useMapPanel } from '@/hooks/map/useMapPanel';
-import type { CameraTarget, MapStatus, MapViewHandle } from '@/models/map';
+import { useOriginCamera } from '@/hooks/map/useOriginCamera';
+import type { MapStatus, MapViewHandle } from '@/models/map';
 
 export function MapScreen(): ReactElement {
   const { MapView } = useRuntime();
   const mapRef = useRef<MapViewHandle>(null);
-  const initialCamera = useInitialCamera(mapRef);
+  const { initialCamera, moveCamera } = useOriginCamera(mapRef);
   const userPosition = useTrackedPosition();
   const [status, setStatus] = useState<MapStatus>('ready');
   const [panelHeight, setPanelHeight] = useState(0);
   const insets = { top: useSafeAreaInsets().top, bottom: useBottomInset() + panelHeight };
-
-  function moveCamera(target: CameraTarget): void {
-    mapRef.current?.moveCamera(target);
-  }
 
   const { panel, openPanel, closePanel, showCase, showPlace, showCluster } =
     useMapPanel(moveCamera);
