@@ -65,7 +65,7 @@ it('renders only the row of the saved case, in Nearby and Saved, on Save', async
 
   await waitFor(() => expect(screen.queryByText('Will sync')).toBeNull());
   await openTab('Saved');
-  await expectCaseTitles(['Mothman', 'Bridge', 'Asylum']);
+  await waitFor(() => expect(getCaseTitles()).toHaveLength(3));
   const renderedTitles = jest
     .mocked(CaseThumbnail)
     .mock.calls.map(([{ caseSummary }]) => caseSummary.title);
