@@ -3,7 +3,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { getCaseLink } from '@/utils/links';
 
-import { findMap, renderApp, server, setUpApp } from '../support';
+import { findMap, openTab, pressButton, renderApp, server, setUpApp } from '../support';
 import {
   fillSubmission,
   moveCrosshairNorth,
@@ -14,7 +14,6 @@ import {
   startSubmission,
 } from '../support/communityActions';
 import { createPickerResult, mockPhotoConversion } from '../support/testPhotos';
-import { openTab, pressButton } from '../support/userActions';
 
 setUpApp();
 

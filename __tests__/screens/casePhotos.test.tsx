@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getCaseLink } from '@/utils/links';
 
-import { renderApp, server, setUpApp } from '../support';
-import { pressButton } from '../support/userActions';
+import { pressButton, renderApp, server, setUpApp } from '../support';
 
 setUpApp();
 

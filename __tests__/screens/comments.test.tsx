@@ -2,9 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { getCaseLink } from '@/utils/links';
 
-import { renderApp, server, setUpApp, type TestUser } from '../support';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  renderApp,
+  server,
+  setUpApp,
+  signIn,
+  type TestUser,
+} from '../support';
 import { postComment } from '../support/communityActions';
-import { enterText, openTab, pressButton, signIn } from '../support/userActions';
 
 setUpApp();
 

@@ -12,12 +12,12 @@ import {
   pressCheckbox,
   pressHardwareBack,
   renderApp,
+  ROSWELL,
   server,
   setUpApp,
   TEST_POINT,
 } from '../support';
 
-const ROSWELL = { lat: 33.3943, lng: -104.523 };
 const SALEM = { lat: 42.5195, lng: -70.8967 };
 
 setUpApp();

@@ -2,14 +2,21 @@ import { screen } from '@testing-library/react-native';
 
 import { getCaseLink } from '@/utils/links';
 
-import { renderApp, server, setUpApp } from '../support';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressRadio,
+  renderApp,
+  server,
+  setUpApp,
+} from '../support';
 import {
   moveCrosshairNorth,
   openQueue,
   postComment,
   reportAsNewUser,
 } from '../support/communityActions';
-import { enterText, openTab, pressButton, pressRadio } from '../support/userActions';
 
 setUpApp();
 

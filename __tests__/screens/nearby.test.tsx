@@ -12,12 +12,11 @@ import {
   pullToRefresh,
   renderApp,
   returnToForeground,
+  ROSWELL,
   server,
   setUpApp,
   TEST_POINT,
 } from '../support';
-
-const ROSWELL = { lat: 33.3943, lng: -104.523 };
 
 setUpApp();
 

@@ -12,6 +12,7 @@ import {
   pressRadio,
   renderApp,
   restartApp,
+  ROSWELL,
   server,
   setUpApp,
   TEST_POINT,
@@ -23,7 +24,6 @@ import { downloadMapView } from '../support/downloads';
 setUpApp();
 
 const NEAREST_FIRST = ['Silver Bridge', 'Mothman Statue', 'TNT Bunkers'];
-const ROSWELL = { lat: 33.3943, lng: -104.523 };
 
 beforeEach(async () => {
   await server.createPlace({ name: 'Point Pleasant', state: 'WV' });

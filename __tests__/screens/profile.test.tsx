@@ -81,6 +81,17 @@ it('deletes the account after a confirmation', async () => {
   expect(await server.runSql('SELECT * FROM users')).toEqual([]);
 });
 
+it('sends no request for a deleted account', async () => {
+  const device = await renderApp({ user: await server.createUser({ role: 'moderator' }) });
+  await openTab('Profile');
+  await pressButton('Delete account');
+
+  await pressButton('Delete for good');
+
+  await screen.findByText('Your account has been deleted.');
+  expect(device.requests.at(-1)).toBe('DELETE /me');
+});
+
 describe('sign-out', () => {
   it('revokes the token', async () => {
     await openProfile();

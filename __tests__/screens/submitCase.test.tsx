@@ -2,7 +2,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
-import { renderApp, restartApp, server, setUpApp } from '../support';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  renderApp,
+  restartApp,
+  server,
+  setUpApp,
+} from '../support';
 import {
   fillSubmission,
   findPickerMap,
@@ -11,7 +19,6 @@ import {
   startSubmission,
 } from '../support/communityActions';
 import { createPickerResult, mockPhotoConversion } from '../support/testPhotos';
-import { enterText, openTab, pressButton } from '../support/userActions';
 
 setUpApp();
 

@@ -4,13 +4,14 @@ import type { components, paths } from '@/models/apiSchema';
 import type { Case, Place } from '@/models/case';
 import type { Coordinates } from '@/models/geo';
 
-import { DEFAULT_CONDITIONS } from '../../dev/simulation/deviceConditions';
+import { DEFAULT_CONDITIONS, POSITION_PRESETS } from '../../dev/simulation/deviceConditions';
 import { getWorkerServer, type WorkerServer } from './workerServer';
 
 const METERS_PER_DEGREE_OF_LATITUDE = 111_195.08;
 
 /** Where a test device, case and place are by default: Point Pleasant, WV. */
 export const TEST_POINT = DEFAULT_CONDITIONS.position;
+export const ROSWELL = POSITION_PRESETS['Roswell, NM'];
 
 export type TestUser = components['schemas']['User'] & {
   token: string;

@@ -4,7 +4,6 @@ import type { Coverage, TileRegion } from '@/models/download';
 import type { BoundingBox } from '@/models/geo';
 import { countTilePacks, planTiles } from '@/services/downloads/tilePlan';
 import { getCircleBox, getCoverage } from '@/utils/boundingBox';
-import { formatBytes } from '@/utils/download';
 
 const TOWN: BoundingBox = [-82.15, 38.83, -82.12, 38.86];
 const STATE: BoundingBox = [-84, 37, -79, 40];
@@ -98,13 +97,4 @@ describe('getCoverage', () => {
   ])('rates an area %s', (_description, bbox, boxes, expectedCoverage) => {
     expect(getCoverage(bbox, boxes)).toBe(expectedCoverage);
   });
-});
-
-it.each([
-  [24, '1 KB'],
-  [999_001, '1 MB'],
-  [1_540_000, '1.5 MB'],
-  [28_500_000, '29 MB'],
-])('formats %i bytes as %s', (byteCount, expectedText) => {
-  expect(formatBytes(byteCount)).toBe(expectedText);
 });

@@ -1,4 +1,4 @@
-import { formatCount, formatDistance, formatPlace } from '@/utils/format';
+import { formatBytes, formatCount, formatDistance, formatPlace } from '@/utils/format';
 
 it.each([
   [0, '< 0.1 mi'],
@@ -23,4 +23,13 @@ it.each([
   [{ kind: 'state', name: 'Arkansas', state: 'AR' }, 'Arkansas'],
 ])('formats the place %j as "%s"', (place, expectedText) => {
   expect(formatPlace(place)).toBe(expectedText);
+});
+
+it.each([
+  [24, '1 KB'],
+  [999_001, '1 MB'],
+  [1_540_000, '1.5 MB'],
+  [28_500_000, '29 MB'],
+])('formats %i bytes as %s', (byteCount, expectedText) => {
+  expect(formatBytes(byteCount)).toBe(expectedText);
 });

@@ -4,7 +4,7 @@ import type { Coordinates, LocationPermission } from '@/models/geo';
 
 export const NETWORK_MODES = ['online', 'offline', 'hanging'] as const;
 
-export type NetworkMode = (typeof NETWORK_MODES)[number];
+type NetworkMode = (typeof NETWORK_MODES)[number];
 
 export const PURCHASE_OUTCOMES = ['paid', 'canceled', 'failed'] as const;
 

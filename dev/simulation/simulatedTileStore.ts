@@ -5,7 +5,7 @@ import type { ConditionsStore } from './deviceConditions';
 
 const STEP_COUNT = 10;
 
-export interface SimulatedTileStore extends TileStore {
+interface SimulatedTileStore extends TileStore {
   /** The downloads that have complete or partial tiles. */
   downloadIds: Set<string>;
 }

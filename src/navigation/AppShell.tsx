@@ -8,11 +8,11 @@ import { BackgroundSync } from '@/components/app/BackgroundSync';
 import { OfflineFrame } from '@/components/app/OfflineFrame';
 import { ToastHost } from '@/components/app/ToastHost';
 import { AccessibilityLayer } from '@/components/common/AccessibilityLayer';
-import { createNavigationTheme } from '@/constants/libraryThemes';
 import { useStores } from '@/hooks/common/useRuntime';
 import { useTheme } from '@/hooks/common/useTheme';
 import type { RootStackParamList } from '@/models/navigation';
 import { APP_LINK_PREFIX } from '@/utils/links';
+import { createNavigationTheme } from '@/utils/themeAdapters';
 
 import { RootNavigator } from './RootNavigator';
 

@@ -1,7 +1,7 @@
 import type { Coverage } from '@/models/download';
 import type { BoundingBox, Coordinates } from '@/models/geo';
 
-import { wrapLng } from './mapCamera';
+import { wrapLng } from './geo';
 
 const METERS_PER_DEGREE = 111_195;
 
@@ -66,4 +66,16 @@ function containsBox(outer: BoundingBox, [west, south, east, north]: BoundingBox
 
 function intersectsBox(outer: BoundingBox, [west, south, east, north]: BoundingBox): boolean {
   return outer[0] <= east && outer[1] <= north && outer[2] >= west && outer[3] >= south;
+}
+
+/** The box around `points`, which must not be empty or straddle the antimeridian. */
+export function getBoundingBox(points: Coordinates[], paddingDeg: number = 0): BoundingBox {
+  const lats = points.map((point) => point.lat);
+  const lngs = points.map((point) => point.lng);
+  return [
+    Math.min(...lngs) - paddingDeg,
+    Math.min(...lats) - paddingDeg,
+    Math.max(...lngs) + paddingDeg,
+    Math.max(...lats) + paddingDeg,
+  ];
 }

@@ -4,7 +4,7 @@ import type { Download, DownloadedPlace } from '@/models/download';
 import type { BoundingBox } from '@/models/geo';
 
 import { getBoxCenter, getBoxSize } from './boundingBox';
-import { formatPlace } from './format';
+import { formatBytes, formatPlace } from './format';
 import { getDistanceM } from './geo';
 
 export const DEFAULT_AREA_NAME = 'Map area';
@@ -20,21 +20,8 @@ export function getAreaName([bbox]: BoundingBox[], places: DownloadedPlace[]): s
   return town ? `Around ${formatPlace(town)}` : DEFAULT_AREA_NAME;
 }
 
-/** In decimal units, as the storage settings of iOS and Android show sizes. */
-export function formatBytes(byteCount: number): string {
-  const kilobytes = Math.ceil(byteCount / 1000);
-  if (kilobytes < 1000) return `${kilobytes} KB`;
-  const megabytes = kilobytes / 1000;
-  const maximumFractionDigits = megabytes < 10 ? 1 : 0;
-  return `${megabytes.toLocaleString('en-US', { maximumFractionDigits })} MB`;
-}
-
 export function formatDownloadSize({ estimate, tilePlan, hasTiles }: Download): string {
   return tilePlan && hasTiles
     ? `about ${formatBytes(estimate.sizeBytes + tilePlan.estimatedBytes)}`
     : formatBytes(estimate.sizeBytes);
-}
-
-export function formatPercent(fraction: number): string {
-  return `${Math.floor(fraction * 100)}%`;
 }

@@ -49,3 +49,16 @@ export function formatPlace({ kind, name, state }: Place): string {
 export function joinDetails(...parts: (string | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** In decimal units, as the storage settings of iOS and Android show sizes. */
+export function formatBytes(byteCount: number): string {
+  const kilobytes = Math.ceil(byteCount / 1000);
+  if (kilobytes < 1000) return `${kilobytes} KB`;
+  const megabytes = kilobytes / 1000;
+  const maximumFractionDigits = megabytes < 10 ? 1 : 0;
+  return `${megabytes.toLocaleString('en-US', { maximumFractionDigits })} MB`;
+}
+
+export function formatPercent(fraction: number): string {
+  return `${Math.floor(fraction * 100)}%`;
+}

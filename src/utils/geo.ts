@@ -1,7 +1,7 @@
 import { distance } from '@turf/distance';
 
 import type { CaseSummary } from '@/models/case';
-import type { BoundingBox, Coordinates } from '@/models/geo';
+import type { Coordinates } from '@/models/geo';
 
 export const METERS_PER_MILE = 1609.344;
 
@@ -16,14 +16,6 @@ export function getAccessPoint({ accessLat, accessLng }: CaseSummary): Coordinat
   return { lat: accessLat, lng: accessLng };
 }
 
-/** The box around `points`, which must not be empty or straddle the antimeridian. */
-export function getBoundingBox(points: Coordinates[], paddingDeg: number = 0): BoundingBox {
-  const lats = points.map((point) => point.lat);
-  const lngs = points.map((point) => point.lng);
-  return [
-    Math.min(...lngs) - paddingDeg,
-    Math.min(...lats) - paddingDeg,
-    Math.max(...lngs) + paddingDeg,
-    Math.max(...lats) + paddingDeg,
-  ];
+export function wrapLng(lng: number): number {
+  return Math.abs(lng) <= 180 ? lng : lng - 360 * Math.round(lng / 360);
 }

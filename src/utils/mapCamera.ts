@@ -1,9 +1,13 @@
 // Camera math for a north-up, untilted Web Mercator map. It needs no renderer, so the app knows
 // what is in view even when Mapbox cannot draw it.
 
+import { clamp } from 'es-toolkit/math';
+
 import { CLUSTER_RADIUS, MAX_FIT_ZOOM, MAX_ZOOM, MIN_ZOOM } from '@/constants/map';
 import type { BoundingBox, Coordinates } from '@/models/geo';
 import type { CameraTarget, MapCamera, MapFrame, MapViewport } from '@/models/map';
+
+import { wrapLng } from './geo';
 
 /** The world's width in points at zoom 0. */
 const TILE_SIZE = 512;
@@ -23,14 +27,6 @@ interface ProjectedBox {
   center: ProjectedPoint;
   width: number;
   height: number;
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
-export function wrapLng(lng: number): number {
-  return Math.abs(lng) <= 180 ? lng : lng - 360 * Math.round(lng / 360);
 }
 
 export function projectPoint({ lat, lng }: Coordinates): ProjectedPoint {

@@ -1,4 +1,5 @@
-import { isAfter, isFuture } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
+import { isFuture } from 'date-fns/isFuture';
 
 import type { User } from '@/models/account';
 import type { Plan, Subscription } from '@/models/premium';

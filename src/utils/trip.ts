@@ -1,21 +1,18 @@
 import { bbox } from '@turf/bbox';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
-import type { CaseSummary, Place } from '@/models/case';
+import type { Place } from '@/models/case';
 import type { BoundingBox, Coordinates } from '@/models/geo';
 import type { MapRouteLeg, MapWaypoint } from '@/models/map';
 import type { DriveTarget, Trip, TripEndpoint } from '@/models/trip';
 
-import { getCaseStatus } from './case';
+import { getBoundingBox } from './boundingBox';
+import { isListedCase } from './case';
 import { formatPlace } from './format';
-import { getAccessPoint, getBoundingBox } from './geo';
-
-export function isListedStop(stop: CaseSummary): boolean {
-  return getCaseStatus(stop) === 'approved';
-}
+import { getAccessPoint } from './geo';
 
 export function getListedStops(trip: Trip): Trip['stops'] {
-  return trip.stops.filter(isListedStop);
+  return trip.stops.filter(isListedCase);
 }
 
 /** In driving order. The origin is not a target. */

@@ -9,7 +9,7 @@ import { GRID_IMAGE_URL } from './baseMapStyle';
 
 const IMAGE_PIXEL_RATIO = 2;
 
-export type MapImages = Record<string, HTMLImageElement>;
+type MapImages = Record<string, HTMLImageElement>;
 
 async function loadImage(url: string): Promise<HTMLImageElement> {
   const image = new Image();

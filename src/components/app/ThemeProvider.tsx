@@ -1,9 +1,9 @@
 import { useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
-import { createPaperTheme } from '@/constants/libraryThemes';
 import type { Theme } from '@/constants/theme';
 import { ThemeContext } from '@/hooks/common/useTheme';
+import { createPaperTheme } from '@/utils/themeAdapters';
 
 export function ThemeProvider({
   theme,

@@ -5,7 +5,8 @@ import { radii, spacing } from '@/constants/theme';
 import { useRuntime } from '@/hooks/common/useRuntime';
 import type { CaseSummary } from '@/models/case';
 import type { MapWaypoint } from '@/models/map';
-import { getAccessPoint, getBoundingBox, getDistanceM } from '@/utils/geo';
+import { getBoundingBox } from '@/utils/boundingBox';
+import { getAccessPoint, getDistanceM } from '@/utils/geo';
 
 /** About 150 m, so that two equal points still show their street. */
 const CAMERA_PADDING_DEG = 0.0015;

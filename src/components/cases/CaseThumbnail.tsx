@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CasePhoto } from '@/components/photos/CasePhoto';
 import { radii } from '@/constants/theme';
 import type { CaseSummary } from '@/models/case';
-import { getCaseStatus } from '@/utils/case';
+import { isListedCase } from '@/utils/case';
 
 import { SceneArt } from '../common/SceneArt';
 
@@ -20,7 +20,7 @@ export function CaseThumbnail({ caseSummary, size }: CaseThumbnailProps): ReactE
     <View style={[styles.frame, { width: size, height: size }]}>
       <SceneArt scene={coverScene} />
       {thumbnailUrl !== null && (
-        <CasePhoto url={thumbnailUrl} isPublic={getCaseStatus(caseSummary) === 'approved'} />
+        <CasePhoto url={thumbnailUrl} isPublic={isListedCase(caseSummary)} />
       )}
     </View>
   );

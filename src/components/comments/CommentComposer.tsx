@@ -9,8 +9,7 @@ import { fonts, MIN_TOUCH_SIZE, radii, spacing, type Theme, typography } from '@
 import { useCommentDraft } from '@/hooks/comments/useCommentDraft';
 import { useBottomInset } from '@/hooks/common/useBottomInset';
 import { useStyles, useTheme } from '@/hooks/common/useTheme';
-import { formatRemainingCharacters } from '@/utils/characterCounter';
-import { countCharacters } from '@/utils/text';
+import { countCharacters, formatRemainingCharacters } from '@/utils/text';
 
 import { PostingNotice } from './PostingNotice';
 

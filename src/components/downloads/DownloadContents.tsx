@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { useRuntime } from '@/hooks/common/useRuntime';
 import type { DownloadPlan, TilePlan } from '@/models/download';
-import { formatBytes } from '@/utils/download';
-import { formatCount, joinDetails } from '@/utils/format';
+import { formatBytes, formatCount, joinDetails } from '@/utils/format';
 
 import { RowGroup } from '../common/Card';
 import { InfoRow } from '../common/InfoRow';

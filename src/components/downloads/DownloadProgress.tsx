@@ -4,7 +4,7 @@ import { ProgressBar } from 'react-native-paper';
 
 import { spacing, type Theme } from '@/constants/theme';
 import { useStyles, useTheme } from '@/hooks/common/useTheme';
-import { formatPercent } from '@/utils/download';
+import { formatPercent } from '@/utils/format';
 
 import { Text } from '../common/Text';
 

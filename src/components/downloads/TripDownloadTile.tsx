@@ -4,7 +4,7 @@ import { useDownloadJobs, useDownloads } from '@/hooks/downloads/useDownloads';
 import type { Download, DownloadTarget } from '@/models/download';
 import type { Trip } from '@/models/trip';
 import { getCoverage } from '@/utils/boundingBox';
-import { formatPercent } from '@/utils/download';
+import { formatPercent } from '@/utils/format';
 import { getAccessPoint } from '@/utils/geo';
 import { getListedStops } from '@/utils/trip';
 

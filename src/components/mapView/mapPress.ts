@@ -4,7 +4,7 @@ import type { Feature } from 'geojson';
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import type { Coordinates } from '@/models/geo';
 import type { MapViewProps } from '@/models/map';
-import { wrapLng } from '@/utils/mapCamera';
+import { wrapLng } from '@/utils/geo';
 
 import { type MarkerFeature, toLngLat } from './mapFeatures';
 import { PIN_SIZE } from './markerLayers';

@@ -7,7 +7,7 @@ import { useRequireSignIn } from '@/hooks/account/useSession';
 import { useMarkAccessChecked, useUnpublishCase } from '@/hooks/moderation/useModerationMutations';
 import { useIsModerator } from '@/hooks/moderation/useModerationQueries';
 import type { Case, CaseSummary } from '@/models/case';
-import { getCaseStatus } from '@/utils/case';
+import { isListedCase } from '@/utils/case';
 
 /** The More menu of Case Detail: Report for everyone, and a moderator's actions. */
 export function CaseMenu({ caseRecord }: { caseRecord: Case | CaseSummary }): ReactElement | null {
@@ -17,7 +17,7 @@ export function CaseMenu({ caseRecord }: { caseRecord: Case | CaseSummary }): Re
   const params = { caseId: caseRecord.id };
   const accessCheck = useMarkAccessChecked(caseRecord.id);
   const unpublish = useUnpublishCase(caseRecord.id);
-  const isApproved = getCaseStatus(caseRecord) === 'approved';
+  const isApproved = isListedCase(caseRecord);
 
   const candidates: (ListRowProps | false)[] = [
     isApproved && {

@@ -7,7 +7,7 @@ import { SceneArt } from '@/components/common/SceneArt';
 import { Touchable } from '@/components/common/Touchable';
 import { radii, spacing } from '@/constants/theme';
 import type { Case, CaseSummary } from '@/models/case';
-import { getCaseStatus, isFullCase } from '@/utils/case';
+import { isFullCase, isListedCase } from '@/utils/case';
 
 import { CasePhoto } from './CasePhoto';
 import { PhotoCounter } from './PhotoCounter';
@@ -23,7 +23,7 @@ export function CaseCover({ caseRecord }: { caseRecord: Case | CaseSummary }): R
         <PhotoPager
           key={photoUrls.join()}
           photoUrls={photoUrls}
-          isPublic={getCaseStatus(caseRecord) === 'approved'}
+          isPublic={isListedCase(caseRecord)}
         />
       )}
     </>

@@ -5,7 +5,7 @@ import { FormTextField } from '@/components/common/FormTextField';
 import type { TextFieldProps } from '@/components/common/TextField';
 import { CASE_TEXT_LENGTHS } from '@/constants/limits';
 import type { CaseFormControl } from '@/models/caseForm';
-import { formatRemainingCharacters } from '@/utils/characterCounter';
+import { formatRemainingCharacters } from '@/utils/text';
 
 interface CaseTextFieldProps extends TextFieldProps {
   control: CaseFormControl;

@@ -5,7 +5,7 @@ import { RowGroup } from '@/components/common/Card';
 import { Notice } from '@/components/common/Notice';
 import { Section } from '@/components/common/Section';
 import { CASE_STATUS_DETAILS } from '@/constants/communityLabels';
-import { useDuplicateCases } from '@/hooks/submissions/useSubmissions';
+import { useDuplicateCases } from '@/hooks/submissions/useDuplicateCases';
 import type { CaseFormControl } from '@/models/caseForm';
 import type { DuplicateCase } from '@/models/community';
 import { formatDistance } from '@/utils/format';

@@ -42,7 +42,7 @@ export function PointPicker({
   // Measured once: a later change would move the crosshair off the point that the map reports.
   const [panelHeight, setPanelHeight] = useState<number>();
   const overlays = useAccessOverlays(category, casePoint, null);
-  const { mapProps, restingPoint, getCurrentPoint, moveTo } = usePickerCamera(
+  const { mapProps, restingPoint, getCurrentPoint, moveCrosshair } = usePickerCamera(
     initialPoint,
     casePoint ? NEIGHBORHOOD_ZOOM : undefined,
   );
@@ -82,7 +82,7 @@ export function PointPicker({
           )}
         </View>
         <View style={[styles.controls, { bottom: panelOffset }]}>
-          <PointPickerTools onMove={moveTo} />
+          <PointPickerTools onMove={moveCrosshair} />
           <PointPickerPanel
             point={restingPoint}
             casePoint={casePoint}

@@ -6,7 +6,7 @@ import { useRuntime } from '@/hooks/common/useRuntime';
 import { useAccessOverlays } from '@/hooks/submissions/useAccessOverlays';
 import type { Category } from '@/models/case';
 import type { Coordinates } from '@/models/geo';
-import { getBoundingBox } from '@/utils/geo';
+import { getBoundingBox } from '@/utils/boundingBox';
 
 /** The radius of the access circle, in degrees of latitude. */
 const CAMERA_PADDING_DEG = 0.018;

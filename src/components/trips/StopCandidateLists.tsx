@@ -6,7 +6,7 @@ import { useLibraryCases } from '@/hooks/library/useLibrary';
 import type { CaseSummary } from '@/models/case';
 import type { Coordinates } from '@/models/geo';
 import { EMPTY_FILTER } from '@/stores/filterStore';
-import { isListedStop } from '@/utils/trip';
+import { isListedCase } from '@/utils/case';
 
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
@@ -45,7 +45,7 @@ export function SavedCandidates({ renderRow }: CandidateListProps): ReactElement
   return (
     <RowList
       label="Saved cases"
-      items={useLibraryCases('saved').filter(isListedStop)}
+      items={useLibraryCases('saved').filter(isListedCase)}
       renderRow={renderRow}
       empty={
         <EmptyState

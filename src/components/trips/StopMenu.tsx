@@ -4,8 +4,8 @@ import { useOpenCase, useOpenDirections } from '@/hooks/cases/useCaseActions';
 import { useTripProgress } from '@/hooks/trips/useTripProgress';
 import type { CaseSummary } from '@/models/case';
 import type { Trip } from '@/models/trip';
+import { isListedCase } from '@/utils/case';
 import { getAccessPoint } from '@/utils/geo';
-import { isListedStop } from '@/utils/trip';
 
 import type { ListRowProps } from '../common/ListRow';
 import { MenuSheet } from '../common/Menu';
@@ -30,7 +30,7 @@ export function StopMenu({
   const { visitedStopIds, markUnvisited } = useTripProgress(trip);
   const items: (ListRowProps | false)[] = [
     { icon: 'book-outline', title: 'Open case', onPress: () => openCase(stop) },
-    isListedStop(stop) && {
+    isListedCase(stop) && {
       icon: 'navigate-outline',
       title: 'Directions',
       onPress: () => openDirections(getAccessPoint(stop), stop.title),

@@ -7,7 +7,8 @@ import { useLegLabel } from '@/hooks/trips/useLegLabel';
 import { useTripProgress } from '@/hooks/trips/useTripProgress';
 import type { CaseSummary } from '@/models/case';
 import type { Trip } from '@/models/trip';
-import { getListedStops, isListedStop } from '@/utils/trip';
+import { isListedCase } from '@/utils/case';
+import { getListedStops } from '@/utils/trip';
 
 import { Badge } from '../common/Badge';
 import { Icon } from '../common/Icon';
@@ -39,7 +40,7 @@ export function StopRow({
 }: StopRowProps): ReactElement {
   const legLabel = useLegLabel(trip, stop.id) ?? 'First stop';
   const isVisited = useTripProgress(trip).visitedStopIds.includes(stop.id);
-  const isListed = isListedStop(stop);
+  const isListed = isListedCase(stop);
   const stopNumber = isListed ? getListedStops(trip).indexOf(stop) + 1 : undefined;
 
   return (

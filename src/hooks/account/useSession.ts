@@ -22,6 +22,10 @@ export function useHasActiveSession(): boolean {
   return useStore(useStores().session, hasActiveSession);
 }
 
+export function useIsSessionExpired(): boolean {
+  return useStore(useStores().session, (state) => state.isExpired);
+}
+
 /** A `navigationKey` that changes when a session ends, which discards the screens and their state. */
 export function useSessionKey(): string {
   return useStore(useStores().sessionEnd, ({ endCount }) => String(endCount));

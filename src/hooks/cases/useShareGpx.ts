@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { getCaseStatus } from '@/utils/case';
+import { isListedCase } from '@/utils/case';
 import { createGpxFile, type GpxExport } from '@/utils/gpx';
 
 import { useRuntime } from '../common/useRuntime';
@@ -17,7 +17,7 @@ export function useShareGpx(): (gpxExport: GpxExport) => void {
   return (gpxExport) => {
     // Android rejects a second share while the first one's sheet is open.
     if (isPending) return;
-    const cases = gpxExport.cases.filter((caseRecord) => getCaseStatus(caseRecord) === 'approved');
+    const cases = gpxExport.cases.filter(isListedCase);
     if (cases.length === 0) return showToast({ message: 'There are no listed cases to share.' });
     mutate({ ...gpxExport, cases });
   };

@@ -3,12 +3,13 @@ import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
 
 import { QUERY_KEYS } from '@/constants/queryKeys';
-import { useRequireSignIn } from '@/hooks/account/useSession';
-import { invalidateKeys } from '@/hooks/common/useApiMutation';
-import { useRuntime } from '@/hooks/common/useRuntime';
 import type { NewComment } from '@/models/community';
 import { postComment } from '@/services/api/comments';
 import { setCommentDraft } from '@/stores/draftStore';
+
+import { useRequireSignIn } from '../account/useSession';
+import { invalidateKeys } from '../common/useApiMutation';
+import { useRuntime } from '../common/useRuntime';
 
 interface CommentDraft {
   text: string;

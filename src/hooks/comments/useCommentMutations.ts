@@ -1,7 +1,8 @@
 import { QUERY_KEYS } from '@/constants/queryKeys';
-import { type ApiMutation, useApiMutation } from '@/hooks/common/useApiMutation';
 import { blockUser, deleteComment, reportComment, unblockUser } from '@/services/api/comments';
 import { moderateComment } from '@/services/api/moderation';
+
+import { type ApiMutation, useApiMutation } from '../common/useApiMutation';
 
 const COMMENT_KEYS = [QUERY_KEYS.comments, QUERY_KEYS.moderation];
 const BLOCK_KEYS = [QUERY_KEYS.comments, QUERY_KEYS.blocks];
@@ -43,6 +44,6 @@ export function useBlockUser(userId: string, displayName: string): ApiMutation {
     sendRequest: (api) => blockUser(api, userId),
     changedKeys: BLOCK_KEYS,
     successMessage: `You won’t see comments from ${displayName}.`,
-    undo: useUnblockUser(userId, displayName).mutate,
+    onUndo: useUnblockUser(userId, displayName).mutate,
   });
 }

@@ -5,11 +5,17 @@ import {
 } from '@tanstack/react-query';
 
 import { QUERY_KEYS } from '@/constants/queryKeys';
-import { useCurrentUserId } from '@/hooks/account/useSession';
-import { flattenPages, type PagedQuery, usePagedQuery } from '@/hooks/common/usePagedQuery';
-import { useRuntime } from '@/hooks/common/useRuntime';
 import type { BlockedUser, CaseComment, CommentPage } from '@/models/community';
 import { listBlockedUsers, listComments } from '@/services/api/comments';
+
+import { useCurrentUserId } from '../account/useSession';
+import {
+  CURSOR_OPTIONS,
+  flattenPages,
+  type PagedQuery,
+  usePagedQuery,
+} from '../common/usePagedQuery';
+import { useRuntime } from '../common/useRuntime';
 
 /** The count and the list share one query, so Comments opens already loaded. */
 function useCommentPages<Data>(
@@ -21,8 +27,7 @@ function useCommentPages<Data>(
   return useInfiniteQuery({
     queryKey: [QUERY_KEYS.comments, caseId, useCurrentUserId()],
     queryFn: ({ pageParam, signal }) => listComments(api, caseId, { cursor: pageParam, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_OPTIONS,
     select,
     meta: { errorToast },
   });

@@ -14,7 +14,7 @@ interface ApiMutationOptions<Input> {
   changedKeys: readonly string[];
   successMessage: string;
   /** Offered as Undo beside `successMessage`. */
-  undo?: () => void;
+  onUndo?: () => void;
 }
 
 export function invalidateKeys(queryClient: QueryClient, keys: readonly string[]): void {
@@ -26,7 +26,7 @@ export function useApiMutation<Input = void>({
   sendRequest,
   changedKeys,
   successMessage,
-  undo,
+  onUndo,
 }: ApiMutationOptions<Input>): ApiMutation<Input> {
   const { api, queryClient } = useRuntime();
   const { showToast } = useToast();
@@ -35,7 +35,7 @@ export function useApiMutation<Input = void>({
     mutationFn: (input) => sendRequest(api, input),
     onSuccess: () => {
       invalidateKeys(queryClient, changedKeys);
-      showToast({ message: successMessage, action: undo && { label: 'Undo', onPress: undo } });
+      showToast({ message: successMessage, action: onUndo && { label: 'Undo', onPress: onUndo } });
     },
     onError: (error) => {
       // A refusal usually means that someone else changed the record first.

@@ -34,6 +34,11 @@ export interface PagedQueryOptions<Item> {
   meta?: QueryMeta;
 }
 
+export const CURSOR_OPTIONS = {
+  initialPageParam: undefined as string | undefined,
+  getNextPageParam: (page: Page<unknown>) => page.nextCursor,
+};
+
 export function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
   return pages.flatMap((page) => page.items);
 }
@@ -45,8 +50,7 @@ export function usePagedQuery<Item>({
   return useInfiniteQuery({
     ...options,
     queryFn: ({ pageParam, signal }) => getPage({ cursor: pageParam, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_OPTIONS,
     select: flattenPages,
   });
 }

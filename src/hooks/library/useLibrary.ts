@@ -1,4 +1,4 @@
-import { noop, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { keyBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
@@ -9,28 +9,17 @@ import type { CaseSummary } from '@/models/case';
 import type { Library } from '@/models/library';
 import { getVisibleCaseIds, getVisibleLibrary } from '@/stores/libraryStore';
 
-import { useCurrentUserId, useHasActiveSession } from '../account/useSession';
+import { useUserSync } from '../account/useUserSync';
 import { useUserCases } from '../cases/useUserCases';
 import { useRuntime, useStores } from '../common/useRuntime';
 
 /** Runs the sync engine on sign-in, on foreground and on reconnect. The data goes to the store. */
 export function useLibrarySync(): UseQueryResult<null> {
   const { syncEngine } = useRuntime();
-  return useQuery({
-    queryKey: [QUERY_KEYS.library, useCurrentUserId()],
-    enabled: useHasActiveSession(),
-    queryFn: () => syncEngine.synchronize().then(() => null),
+  return useUserSync([QUERY_KEYS.library], syncEngine.synchronize, {
     staleTime: 0,
     refetchOnMount: false,
-    meta: { errorToast: 'none' },
   });
-}
-
-/** A sync that the user asked for, so a failure shows a toast. */
-export function useRefreshLibrary(): () => Promise<void> {
-  const { syncEngine } = useRuntime();
-  const { mutateAsync } = useMutation({ mutationFn: syncEngine.synchronize });
-  return () => mutateAsync().catch(noop);
 }
 
 export function useIsInLibrary(list: keyof Library, caseId: string): boolean {

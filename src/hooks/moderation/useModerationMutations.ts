@@ -1,5 +1,4 @@
 import { CASE_CONTENT_KEYS, QUERY_KEYS } from '@/constants/queryKeys';
-import { type ApiMutation, useApiMutation } from '@/hooks/common/useApiMutation';
 import type { Verification } from '@/models/case';
 import type { NewCaseReport } from '@/models/community';
 import type { CaseReview } from '@/models/moderation';
@@ -12,6 +11,8 @@ import {
   rejectCase,
   reportCase,
 } from '@/services/api/moderation';
+
+import { type ApiMutation, useApiMutation } from '../common/useApiMutation';
 
 export function useReportCase(caseId: string): ApiMutation<NewCaseReport> {
   return useApiMutation({
@@ -68,7 +69,7 @@ export function useUnpublishCase(caseId: string): ApiMutation {
     sendRequest: (api) => moderateCase(api, caseId, 'unpublish'),
     changedKeys: CASE_CONTENT_KEYS,
     successMessage: 'The case is off the map.',
-    undo: useRepublishCase(caseId).mutate,
+    onUndo: useRepublishCase(caseId).mutate,
   });
 }
 
@@ -85,7 +86,7 @@ export function useSuspendUser(userId: string, displayName: string): ApiMutation
     sendRequest: (api) => moderateUser(api, userId, 'suspend'),
     changedKeys: [QUERY_KEYS.moderation],
     successMessage: `${displayName} is suspended from posting.`,
-    undo: useReinstateUser(userId, displayName).mutate,
+    onUndo: useReinstateUser(userId, displayName).mutate,
   });
 }
 

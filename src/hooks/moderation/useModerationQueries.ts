@@ -2,15 +2,16 @@ import { useIsFocused, useRoute } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { QUERY_KEYS } from '@/constants/queryKeys';
-import { useCurrentUser } from '@/hooks/account/useSession';
-import { type PagedQuery, usePagedQuery } from '@/hooks/common/usePagedQuery';
-import { useRuntime } from '@/hooks/common/useRuntime';
 import type { Page, PageRequest } from '@/models/api';
 import type { CaseDraft, CaseReview, QueueCounts } from '@/models/moderation';
 import type { ApiClient } from '@/services/api/client';
 import { getImportedDraft } from '@/services/api/importedDrafts';
 import { getCaseReview } from '@/services/api/moderation';
 import { getQueueCounts } from '@/services/api/moderationQueues';
+
+import { useCurrentUser } from '../account/useSession';
+import { type PagedQuery, usePagedQuery } from '../common/usePagedQuery';
+import { useRuntime } from '../common/useRuntime';
 
 export function useIsModerator(): boolean {
   return useCurrentUser()?.role === 'moderator';

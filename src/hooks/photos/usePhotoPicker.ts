@@ -3,10 +3,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
 
-import { useRuntime, useStores } from '@/hooks/common/useRuntime';
-import { useToast } from '@/hooks/common/useToast';
 import { CameraPermissionError, type PhotoSource, pickPhotos } from '@/services/photos/photoPicker';
 import type { Toast } from '@/stores/toastStore';
+
+import { useRuntime, useStores } from '../common/useRuntime';
+import { useToast } from '../common/useToast';
 
 interface PhotoPicker {
   isPicking: boolean;

@@ -1,10 +1,11 @@
 import { type FetchQueryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { QUERY_KEYS } from '@/constants/queryKeys';
-import { useRuntime } from '@/hooks/common/useRuntime';
 import type { FormPhoto } from '@/models/caseForm';
 import type { AppRuntime } from '@/runtime/appRuntime';
 import { uploadPhoto } from '@/services/api/submissions';
+
+import { useRuntime } from '../common/useRuntime';
 
 /** The server deletes an upload that no case uses after a day. */
 const UPLOAD_LIFETIME_MS = 12 * 60 * 60 * 1000;

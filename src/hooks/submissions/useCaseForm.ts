@@ -7,11 +7,6 @@ import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import { CASE_CONTENT_KEYS } from '@/constants/queryKeys';
-import { useRequireSignIn, useSessionGuard } from '@/hooks/account/useSession';
-import { invalidateKeys } from '@/hooks/common/useApiMutation';
-import { useRuntime } from '@/hooks/common/useRuntime';
-import { useToast } from '@/hooks/common/useToast';
-import { uploadFormPhotos } from '@/hooks/photos/usePhotoUpload';
 import type { Case } from '@/models/case';
 import {
   type CaseFormBody,
@@ -24,6 +19,12 @@ import type { ApiClient } from '@/services/api/client';
 import { playSuccessHaptic } from '@/services/haptics';
 import { setCaseFormDraft } from '@/stores/draftStore';
 import { toFormBody } from '@/utils/caseForm';
+
+import { useRequireSignIn, useSessionGuard } from '../account/useSession';
+import { invalidateKeys } from '../common/useApiMutation';
+import { useRuntime } from '../common/useRuntime';
+import { useToast } from '../common/useToast';
+import { uploadFormPhotos } from '../photos/usePhotoUpload';
 
 export interface CaseFormOptions {
   /** Read once. The screen's stored draft, if there is one, takes precedence. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useRequireSignIn } from '@/hooks/account/useSession';
+import { useRequireSignIn } from '../account/useSession';
 
 export function useOpenSubmitCase(): () => void {
   const navigation = useNavigation();

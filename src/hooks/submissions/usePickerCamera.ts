@@ -1,12 +1,13 @@
 import { useRef } from 'react';
 
 import { CONTIGUOUS_US } from '@/constants/map';
-import { useDebouncedState } from '@/hooks/common/useDebouncedState';
-import { useOrigin } from '@/hooks/location/useOrigin';
-import { usePosition } from '@/hooks/location/usePosition';
 import type { Coordinates } from '@/models/geo';
 import type { MapViewHandle, MapViewport, MapViewProps } from '@/models/map';
 import { roundCoordinates } from '@/utils/coordinates';
+
+import { useDebouncedState } from '../common/useDebouncedState';
+import { useOrigin } from '../location/useOrigin';
+import { usePosition } from '../location/usePosition';
 
 const STREET_ZOOM = 15;
 /** Shows the whole access circle on a small phone. */
@@ -25,7 +26,7 @@ interface PickerCamera {
   restingPoint: Coordinates | null;
   /** The same at this instant, also while the map is moving. */
   getCurrentPoint: () => Coordinates | null;
-  moveTo: (center: Coordinates, zoom?: number) => void;
+  moveCrosshair: (center: Coordinates, zoom?: number) => void;
 }
 
 function toPlacedPoint(viewport: MapViewport | null): Coordinates | null {
@@ -44,14 +45,14 @@ export function usePickerCamera(
   const { origin } = useOrigin();
   const center = initialPoint ?? (origin.status === 'known' ? origin.coordinates : undefined);
 
-  function moveTo(target: Coordinates, zoom: number = STREET_ZOOM): void {
+  function moveCrosshair(target: Coordinates, zoom: number = STREET_ZOOM): void {
     mapRef.current?.moveCamera({ center: target, zoom });
   }
 
   /** Lets one thumb reach street level without a pinch. */
   function zoomInAt(target: Coordinates): void {
     const zoom = viewportRef.current?.zoom ?? initialZoom;
-    moveTo(target, Math.max(zoom, Math.min(zoom + TAP_ZOOM_STEP, STREET_ZOOM)));
+    moveCrosshair(target, Math.max(zoom, Math.min(zoom + TAP_ZOOM_STEP, STREET_ZOOM)));
   }
 
   return {
@@ -67,6 +68,6 @@ export function usePickerCamera(
     },
     restingPoint,
     getCurrentPoint: () => toPlacedPoint(viewportRef.current),
-    moveTo,
+    moveCrosshair,
   };
 }

@@ -1,27 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { QUERY_KEYS } from '@/constants/queryKeys';
-import { useCurrentUserId, useHasActiveSession } from '@/hooks/account/useSession';
-import { type ApiMutation, useApiMutation } from '@/hooks/common/useApiMutation';
-import { useDebouncedState } from '@/hooks/common/useDebouncedState';
-import { type PagedQuery, usePagedQuery } from '@/hooks/common/usePagedQuery';
-import { useRuntime } from '@/hooks/common/useRuntime';
 import type { PageRequest } from '@/models/api';
 import type { Case } from '@/models/case';
-import { type CaseFormControl, caseFormSchema } from '@/models/caseForm';
-import type { DuplicateCase, SubmissionPage } from '@/models/community';
+import type { SubmissionPage } from '@/models/community';
 import type { AppRuntime } from '@/runtime/appRuntime';
 import { getCase } from '@/services/api/cases';
-import {
-  listDuplicateCases,
-  listSubmissions,
-  withdrawSubmission,
-} from '@/services/api/submissions';
+import { listSubmissions, withdrawSubmission } from '@/services/api/submissions';
 
-const DUPLICATE_DEBOUNCE_MS = 400;
+import { useCurrentUserId, useHasActiveSession } from '../account/useSession';
+import { type ApiMutation, useApiMutation } from '../common/useApiMutation';
+import { type PagedQuery, usePagedQuery } from '../common/usePagedQuery';
+import { useRuntime } from '../common/useRuntime';
 
 async function loadSubmissions(
   { api, caseCache }: AppRuntime,
@@ -72,21 +63,4 @@ export function useWithdrawSubmission(caseId: string): ApiMutation {
     changedKeys: [QUERY_KEYS.submissions, QUERY_KEYS.moderation],
     successMessage: 'Your case was withdrawn.',
   });
-}
-
-/** Cases that have the form's title and lie near its pin. */
-export function useDuplicateCases(control: CaseFormControl): DuplicateCase[] {
-  const { api } = useRuntime();
-  const [excludeId, typedTitle, point] = useWatch({ control, name: ['id', 'title', 'point'] });
-  const [title, setTitle] = useDebouncedState(typedTitle, DUPLICATE_DEBOUNCE_MS);
-  useEffect(() => setTitle(typedTitle), [setTitle, typedTitle]);
-
-  const isTitleValid = caseFormSchema.shape.title.safeParse(title).success;
-  const query = point && isTitleValid ? { ...point, title, excludeId } : undefined;
-  const { data } = useQuery({
-    queryKey: [QUERY_KEYS.cases, 'duplicates', query],
-    queryFn: query ? ({ signal }) => listDuplicateCases(api, query, signal) : skipToken,
-    meta: { errorToast: 'none' },
-  });
-  return data?.items ?? [];
 }

@@ -6,7 +6,7 @@ import { listSuggestions, type SuggestionQuery } from '@/services/api/trips';
 
 import { useRuntime } from '../common/useRuntime';
 
-export interface InsertableSuggestion extends TripSuggestion {
+interface InsertableSuggestion extends TripSuggestion {
   /** The stops and suggestions that follow it. Unlike `insertIndex`, these outlast an insertion. */
   successorIds: string[];
 }

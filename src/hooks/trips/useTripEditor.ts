@@ -3,7 +3,7 @@ import type { CaseSummary } from '@/models/case';
 import type { Trip, TripEdit } from '@/models/trip';
 import { ERROR_MESSAGES } from '@/services/api/errorMessages';
 import { playTapHaptic } from '@/services/haptics';
-import { isListedStop } from '@/utils/trip';
+import { isListedCase } from '@/utils/case';
 import { moveItem } from '@/utils/tripEdits';
 
 import { useRuntime } from '../common/useRuntime';
@@ -11,7 +11,7 @@ import { useToast } from '../common/useToast';
 import { useIsPremium, useRequirePremium } from '../premium/usePremium';
 import { useRequireOnlineSession, useTripMutation } from './useTripMutation';
 
-export interface TripEditor {
+interface TripEditor {
   /** True for a long trip left from a lapsed plan. A removed stop cannot be added back to it. */
   isOverFreeLimit: boolean;
   editTrip: (edit: TripEdit) => void;
@@ -47,7 +47,7 @@ export function useTripEditor(trip: Trip): TripEditor {
       label: 'Undo',
       onPress: () => editTrip({ type: 'insert_stop', stop, successorIds }),
     };
-    const canUndo = isListedStop(stop) && !isOverFreeLimit;
+    const canUndo = isListedCase(stop) && !isOverFreeLimit;
     requireOnlineSession(() => {
       editTrip({ type: 'remove_stop', stopId: stop.id });
       showToast({ message: `Removed ${stop.title}.`, action: canUndo ? undoAction : undefined });

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { noop, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
@@ -7,38 +7,23 @@ import { QUERY_KEYS } from '@/constants/queryKeys';
 import type { Trip } from '@/models/trip';
 import { getPendingEdits, getVisibleTrips } from '@/stores/tripStore';
 
-import { useCurrentUserId, useHasActiveSession } from '../account/useSession';
+import { useUserSync } from '../account/useUserSync';
 import { useRuntime, useStores } from '../common/useRuntime';
 
 /** Downloads the trips on sign-in, on foreground and on reconnect. The data goes to the store. */
 export function useTripListSync(): UseQueryResult<null> {
   const { tripManager } = useRuntime();
-  return useQuery({
-    queryKey: [QUERY_KEYS.trips, useCurrentUserId()],
-    enabled: useHasActiveSession(),
-    queryFn: () => tripManager.refreshTrips().then(() => null),
-    meta: { errorToast: 'none' },
-  });
+  return useUserSync([QUERY_KEYS.trips], tripManager.refreshTrips);
 }
 
 /** Downloads one trip each time the user returns to the calling screen. */
 export function useTripSync(tripId: string): void {
   const { tripManager } = useRuntime();
-  useQuery({
-    queryKey: [QUERY_KEYS.trips, useCurrentUserId(), tripId],
-    enabled: useHasActiveSession(),
+  useUserSync([QUERY_KEYS.trips, tripId], () => tripManager.refreshTrip(tripId), {
     subscribed: useIsFocused(),
-    queryFn: () => tripManager.refreshTrip(tripId).then(() => null),
     staleTime: 0,
-    meta: { errorToast: 'none' },
     notifyOnChangeProps: [],
   });
-}
-
-/** A download that the user asked for, so a failure shows a toast. */
-export function useRefreshTrips(): () => Promise<void> {
-  const { mutateAsync } = useMutation({ mutationFn: useRuntime().tripManager.refreshTrips });
-  return () => mutateAsync().catch(noop);
 }
 
 /** The trips on the phone, most recently updated first. */

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { SessionExpiredNotice } from '@/components/account/SessionExpiredNotice';
 import { CaseRow } from '@/components/cases/CaseRow';
@@ -10,8 +9,10 @@ import { TabScreen } from '@/components/common/TabScreen';
 import { EmptyLibraryState } from '@/components/library/EmptyLibraryState';
 import { ShareLibraryButton } from '@/components/library/ShareLibraryButton';
 import { spacing } from '@/constants/theme';
-import { useStores } from '@/hooks/common/useRuntime';
-import { useLibraryCases, useRefreshLibrary } from '@/hooks/library/useLibrary';
+import { useIsSessionExpired } from '@/hooks/account/useSession';
+import { useManualRefresh } from '@/hooks/common/useManualRefresh';
+import { useRuntime } from '@/hooks/common/useRuntime';
+import { useLibraryCases } from '@/hooks/library/useLibrary';
 import { usePosition } from '@/hooks/location/usePosition';
 import type { Library } from '@/models/library';
 import { getDistanceM } from '@/utils/geo';
@@ -25,8 +26,8 @@ export function SavedScreen(): ReactElement {
   const [list, setList] = useState<keyof Library>('saved');
   const cases = useLibraryCases(list);
   const position = usePosition().data;
-  const isSessionExpired = useStore(useStores().session, (state) => state.isExpired);
-  const refreshLibrary = useRefreshLibrary();
+  const isSessionExpired = useIsSessionExpired();
+  const refreshLibrary = useManualRefresh(useRuntime().syncEngine.synchronize);
 
   return (
     <TabScreen title="Saved" actions={<ShareLibraryButton list={list} cases={cases} />}>

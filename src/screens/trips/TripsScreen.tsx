@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { SessionExpiredNotice } from '@/components/account/SessionExpiredNotice';
 import { Button } from '@/components/common/Button';
@@ -10,20 +9,21 @@ import { ArtBanner } from '@/components/premium/ArtBanner';
 import { EmptyTripsState } from '@/components/trips/EmptyTripsState';
 import { NewTripDialog } from '@/components/trips/NewTripDialog';
 import { TripCard } from '@/components/trips/TripCard';
-import { useHasActiveSession } from '@/hooks/account/useSession';
-import { useStores } from '@/hooks/common/useRuntime';
+import { useHasActiveSession, useIsSessionExpired } from '@/hooks/account/useSession';
+import { useManualRefresh } from '@/hooks/common/useManualRefresh';
+import { useRuntime } from '@/hooks/common/useRuntime';
 import { useIsPremium, useRequirePremium } from '@/hooks/premium/usePremium';
 import { useNewTripForm } from '@/hooks/trips/useNewTripForm';
-import { useRefreshTrips, useTrips } from '@/hooks/trips/useTrips';
+import { useTrips } from '@/hooks/trips/useTrips';
 
 export function TripsScreen(): ReactElement {
   const navigation = useNavigation();
   const trips = useTrips();
-  const refreshTrips = useRefreshTrips();
+  const refreshTrips = useManualRefresh(useRuntime().tripManager.refreshTrips);
   const isPremium = useIsPremium();
   const requirePremium = useRequirePremium();
   const canRefresh = useHasActiveSession();
-  const isSessionExpired = useStore(useStores().session, (state) => state.isExpired);
+  const isSessionExpired = useIsSessionExpired();
   const newTripForm = useNewTripForm([], ({ id }) =>
     navigation.navigate('TripDetail', { tripId: id }),
   );

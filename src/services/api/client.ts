@@ -6,7 +6,7 @@ import type { Network } from '@/models/dependencies';
 
 import { ApiError, NetworkError } from './errors';
 
-export const REQUEST_TIMEOUT_MS = 12_000;
+const REQUEST_TIMEOUT_MS = 12_000;
 
 interface Reply<Data> {
   data?: Data;

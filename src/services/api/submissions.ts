@@ -9,7 +9,7 @@ import type { ApiClient } from './client';
 /** Five photos can share one bar of signal. */
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-export interface DuplicateQuery extends Coordinates {
+interface DuplicateQuery extends Coordinates {
   title: string;
   excludeId: string;
 }

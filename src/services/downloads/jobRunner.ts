@@ -4,7 +4,7 @@ import type { DownloadJobsState, DownloadPlan, TransferOptions } from '@/models/
 import { createTaskQueue } from '@/utils/taskQueue';
 
 /** Runs at most one job at a time for each download. */
-export interface JobRunner {
+interface JobRunner {
   /** Replaces the download's running job, if any. Resolves with undefined when canceled. */
   runJob: <Result>(
     plan: DownloadPlan,

@@ -4,7 +4,7 @@ import type { CaseFilter, CaseSummary, MapMarkers, NearbyCase, SearchResults } f
 import type { Coverage, Download, Searchable } from '@/models/download';
 import type { BoundingBox, Coordinates } from '@/models/geo';
 import { containsPoint, getBoxCenter, getCircleBox, getCoverage } from '@/utils/boundingBox';
-import { getCaseStatus } from '@/utils/case';
+import { isListedCase } from '@/utils/case';
 import { getDistanceM, METERS_PER_MILE } from '@/utils/geo';
 import { parseSearchTerms, toSearchableCase } from '@/utils/searchText';
 
@@ -49,7 +49,7 @@ interface UserIndex {
 function createUserIndex(source: CaseSummary[]): UserIndex {
   return {
     source,
-    listedCases: source.filter((item) => getCaseStatus(item) === 'approved').map(toSearchableCase),
+    listedCases: source.filter(isListedCase).map(toSearchableCase),
     caseIds: new Set(source.map(({ id }) => id)),
   };
 }

@@ -4,8 +4,7 @@ import { meanBy } from 'es-toolkit/math';
 import { CATEGORIES } from '@/constants/categories';
 import type { CaseCluster, CaseSummary, MapMarkers } from '@/models/case';
 import type { BoundingBox } from '@/models/geo';
-import { getWidthDeg } from '@/utils/boundingBox';
-import { getBoundingBox } from '@/utils/geo';
+import { getBoundingBox, getWidthDeg } from '@/utils/boundingBox';
 
 const MAX_PIN_COUNT = 300;
 /** A box touches at most 17 x 17 cells, which is fewer than `MAX_PIN_COUNT`. */

@@ -4,7 +4,7 @@ import type { AppDependencies } from '@/models/dependencies';
 import type { Download, DownloadContent, DownloadPlan, TransferOptions } from '@/models/download';
 import { throwIfAborted } from '@/utils/abort';
 import { containsPoint } from '@/utils/boundingBox';
-import { getCaseStatus } from '@/utils/case';
+import { isListedCase } from '@/utils/case';
 import { getAreaName } from '@/utils/download';
 
 import { getCase } from '../api/cases';
@@ -28,7 +28,7 @@ export interface TransferContext extends Pick<
 }
 
 /** What a transfer does about map tiles: fetch them, keep the stored ones, or go without. */
-export type TileMode = 'download' | 'keep' | 'skip';
+type TileMode = 'download' | 'keep' | 'skip';
 
 function scaleProgress(transfer: TransferOptions, start: number, end: number): TransferOptions {
   return {
@@ -62,7 +62,7 @@ async function updateMissingUserCases(
   signal: AbortSignal,
 ): Promise<void> {
   const missingCases = differenceBy(caseCache.getUserCases(), cases, ({ id }) => id)
-    .filter((userCase) => getCaseStatus(userCase) === 'approved')
+    .filter(isListedCase)
     .filter((userCase) => boxes.some((bbox) => containsPoint(bbox, userCase)));
   for (const { id } of missingCases) {
     try {

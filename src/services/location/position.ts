@@ -2,7 +2,7 @@ import type { LocationProvider } from '@/models/dependencies';
 import type { Position } from '@/models/geo';
 import { applyTimeout } from '@/utils/timeout';
 
-export const LOCATION_TIMEOUT_MS = 15_000;
+const LOCATION_TIMEOUT_MS = 15_000;
 const FOUND_MAX_POSITION_AGE_MS = 60_000;
 const FOUND_MAX_ACCURACY_M = 500;
 
