@@ -2,6 +2,8 @@
 ALTER TABLE cases ADD COLUMN revision integer NOT NULL DEFAULT 1;
 
 CREATE INDEX cases_queue_index ON cases (status, created_at, id) WHERE status <> 'approved';
+CREATE INDEX cases_pending_point_index ON cases USING gist (point) WHERE status = 'pending';
+CREATE INDEX users_suspended_index ON users (suspended_at, id) WHERE suspended_at IS NOT NULL;
 
 CREATE TYPE moderation_action_type AS ENUM (
   'approve_case', 'reject_case', 'edit_case', 'check_access', 'unpublish_case', 'republish_case',

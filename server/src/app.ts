@@ -8,6 +8,8 @@ import { createRequestLogger } from './http/requestLogger.js';
 import { routes as apiRoutes } from './routes.js';
 
 const MAX_JSON_BODY_BYTES = 100_000;
+// Level 3 takes half the CPU time of the default. A body under the threshold is at most 3 packets.
+const COMPRESSION_OPTIONS = { level: 3, threshold: 4000 };
 
 export function createApp(dependencies: Dependencies, routes: Route[] = apiRoutes): Express {
   const app = express();
@@ -15,7 +17,7 @@ export function createApp(dependencies: Dependencies, routes: Route[] = apiRoute
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet());
   app.use(disableCaching);
-  app.use(compression());
+  app.use(compression(COMPRESSION_OPTIONS));
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
 
   for (const { method, path, handleRequest } of routes) {

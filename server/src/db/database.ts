@@ -25,13 +25,18 @@ export function createPool(databaseUrl: string, logger: Logger, size: number = P
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
     keepAlive: true,
-  });
-  // An error event without a listener ends the process, and the pool listens only to idle clients.
-  pool.on('connect', (client) => {
-    client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost'));
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits this hook.
+    onConnect: (client) => configureClient(client, logger),
   });
   pool.on('error', () => logger.debug('Idle database connection removed from the pool'));
   return pool;
+}
+
+async function configureClient(client: pg.ClientBase, logger: Logger): Promise<void> {
+  // An error event without a listener ends the process, and the pool listens only to idle clients.
+  client.on('error', (error) => logger.warn({ err: error }, 'Database connection lost'));
+  // The high cost estimates of PostGIS start JIT compilation, which takes longer than the query.
+  await client.query('SET jit = off');
 }
 
 export function createDatabase(pool: pg.Pool): Database {

@@ -1,4 +1,4 @@
-import type { Compilable, Kysely, PostgresPool, PostgresPoolClient } from 'kysely';
+import type { Compilable, Kysely, PostgresPool, PostgresPoolClient, RawBuilder } from 'kysely';
 import type { Pool } from 'pg';
 import type { DB } from './tables.js';
 
@@ -9,8 +9,11 @@ const statementNamesBySql = new Map<string, string>();
  * Connections keep every statement, so `query` must have few possible SQL texts. Write a value that
  * decides the plan, such as a LIMIT or the condition of a partial index, as a literal.
  */
-export async function executePrepared<Row>(db: Kysely<DB>, query: Compilable<Row>): Promise<Row[]> {
-  const compiledQuery = query.compile();
+export async function executePrepared<Row>(
+  db: Kysely<DB>,
+  query: Compilable<Row> | RawBuilder<Row>,
+): Promise<Row[]> {
+  const compiledQuery = query.compile(db);
   if (!statementNamesBySql.has(compiledQuery.sql)) {
     statementNamesBySql.set(compiledQuery.sql, `statement_${statementNamesBySql.size}`);
   }

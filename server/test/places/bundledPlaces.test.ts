@@ -1,5 +1,6 @@
 import { beforeAll, expect, it } from 'vitest';
-import { getLocality, seedPlaces } from '../../src/modules/places/places.service.js';
+import { getLocality } from '../../src/modules/cases/locality.js';
+import { seedPlaces } from '../../src/modules/places/places.service.js';
 import { TEST_POINT } from '../support/factories.js';
 import { setUpSharedServer } from '../support/setUp.js';
 

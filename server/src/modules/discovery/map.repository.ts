@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { BoundingBox } from '../../common/schemas.js';
 import type { Database } from '../../db/database.js';
 import { executePrepared } from '../../db/preparedStatements.js';
+import { subqueryBuilder } from '../../db/subqueries.js';
 import { CASE_SUMMARY_COLUMNS, toCaseSummary } from '../cases/cases.mapper.js';
 import { categorySchema, type CaseSummary, type Category } from '../cases/cases.schemas.js';
 import { isInBoundingBox, matchesCaseFilter } from './caseConditions.js';
@@ -73,7 +74,7 @@ export async function findOneCasePerCell(
     y: cell.cellY,
     ...getCellBounds(cell, level),
   }));
-  const caseInCell = db
+  const caseInCell = subqueryBuilder
     .selectFrom('cases')
     .select(CASE_SUMMARY_COLUMNS)
     .where(matchesCaseFilter(filter))

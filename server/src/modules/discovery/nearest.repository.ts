@@ -11,6 +11,7 @@ import type { BoundingBox } from '../../common/schemas.js';
 import type { Database } from '../../db/database.js';
 import { toGeography } from '../../db/geography.js';
 import { executePrepared } from '../../db/preparedStatements.js';
+import { subqueryBuilder } from '../../db/subqueries.js';
 import type { DB } from '../../db/tables.js';
 import { CASE_SUMMARY_COLUMNS, toCaseSummary, type CaseSummaryRow } from '../cases/cases.mapper.js';
 import type { CaseSummary } from '../cases/cases.schemas.js';
@@ -53,7 +54,7 @@ export async function findNearbyCases(db: Database, query: NearbyQuery): Promise
         SELECT map_point <-> ${scope.mapCenter} AS map_distance FROM cases
         WHERE ${scope.matchesFilter} AND ${isAfterCursor(distance, query.cursor)}
         ORDER BY map_distance LIMIT ${ROW_LIMIT}) AS page_in_map_order)`;
-    return createIndexScan(db, scope, distance, query.cursor).where(
+    return createIndexScan(scope, distance, query.cursor).where(
       sql<SqlBool>`ST_DWithin(map_point, ${scope.mapCenter}, ${maxMapDistance})`,
     );
   });
@@ -64,7 +65,7 @@ export async function findNearbyCases(db: Database, query: NearbyQuery): Promise
 export function toNearbyPage(rows: NearestRow[]): Page<NearbyCase> {
   const { items, nextCursor } = createPage(rows, PAGE_SIZE, toCursor);
   return {
-    items: items.map((row) => ({ ...toCaseSummary(row), distanceM: row.distance })),
+    items: items.map((row) => Object.assign(toCaseSummary(row), { distanceM: row.distance })),
     nextCursor,
   };
 }
@@ -76,7 +77,7 @@ export async function findCasesInView(
 ): Promise<Page<CaseSummary>> {
   // An id tie-break here would replace the nearest-first index scan with a sort of every match.
   const scans = getScanScopes(query.bbox, query).map((scope) =>
-    createIndexScan(db, scope, sql`map_point <-> ${scope.mapCenter}`, query.cursor)
+    createIndexScan(scope, sql`map_point <-> ${scope.mapCenter}`, query.cursor)
       .orderBy('distance')
       .fetch(PAGE_SIZE + 1, 'with ties'),
   );
@@ -108,12 +109,11 @@ function getMapCenter(bbox: BoundingBox, part: BoundingBox): RawBuilder<string> 
 }
 
 function createIndexScan(
-  db: Database,
   { matchesFilter, isInBox }: ScanScope,
   distance: RawBuilder<number>,
   cursor: DistanceCursor | undefined,
 ): IndexScan {
-  return db
+  return subqueryBuilder
     .selectFrom('cases')
     .select([...CASE_SUMMARY_COLUMNS, distance.as('distance')])
     .where(sql<SqlBool>`${matchesFilter} AND ${isInBox} AND ${isAfterCursor(distance, cursor)}`);

@@ -1,117 +1,111 @@
-import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+// Written as SQL templates, because the query builder took a quarter of each request's time.
+import { snakeCase, uniqBy } from 'es-toolkit';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.js';
 import { executePrepared } from '../../db/preparedStatements.js';
-import type { DB } from '../../db/tables.js';
 import { CASE_SUMMARY_COLUMNS, toCaseSummary, type CaseSummaryRow } from '../cases/cases.mapper.js';
 import type { CaseSummary } from '../cases/cases.schemas.js';
-import { isApproved } from '../discovery/caseConditions.js';
 import { PLACE_COLUMNS } from '../places/places.repository.js';
 import type { Place } from '../places/places.schemas.js';
+import type { SearchResults } from './search.schemas.js';
 import type { SearchTerm } from './searchTerms.js';
+import {
+  equalsText,
+  hasSimilarWords,
+  hasWordPrefixes,
+  matchesAnyTerm,
+  normalizeText,
+  resemblesText,
+  startsWithText,
+  type TextCondition,
+} from './textConditions.js';
 
 export const MAX_RESULT_COUNT = 8;
+const RESULT_LIMIT = sql.lit(MAX_RESULT_COUNT);
 // Bounds the sort, so that a common word costs the same in a catalog of any size.
-const MAX_CANDIDATE_COUNT = 50;
+const CANDIDATE_LIMIT = sql.lit(50);
 
-type TextCondition = (text: string) => RawBuilder<boolean>;
+const PLACE_COLUMN_LIST = sql.raw(PLACE_COLUMNS.join());
+const CASE_COLUMN_LIST = sql.raw(CASE_SUMMARY_COLUMNS.join().replace(/\w+/g, snakeCase));
 
-// In a prepared statement, a call outside a subquery would run again for each row.
-function normalizeText(text: string): RawBuilder<string> {
-  return sql`(SELECT normalize_search_text(${text}))`;
-}
-
-const equalsText: TextCondition = (text) => sql`search_text = ${normalizeText(text)}`;
-// Unlike LIKE, a range uses the index when the text is a parameter of a prepared statement.
-const startsWithText: TextCondition = (text) => sql`(
-  search_text >= ${normalizeText(text)}
-  AND search_text < nullif(${normalizeText(text)}, '') || U&'\\+10FFFF')`;
-const hasWordPrefixes: TextCondition = (text) =>
-  sql`search_words @@ (SELECT get_word_prefix_query(${text}))`;
-const resemblesText: TextCondition = (text) => sql`search_text % ${normalizeText(text)}`;
-const hasSimilarWords: TextCondition = (text) => sql`search_text %> ${normalizeText(text)}`;
-
-/** Ranks whole names, then prefixes, then word prefixes, and larger places first within each. */
-export function findPlacesByWordPrefix(db: Database, terms: SearchTerm[]): Promise<Place[]> {
-  const query = selectMatchingPlaces(db, terms, hasWordPrefixes)
-    .orderBy(matchesAnyTerm(terms, equalsText), 'desc')
-    .orderBy(matchesAnyTerm(terms, startsWithText), 'desc')
-    .orderBy('population', 'desc')
-    .orderBy('searchText');
-  return executePrepared(db, query);
+/**
+ * One statement, because a round trip costs more than a subquery. The word prefixes of titles are
+ * searched only if the prefixes leave room.
+ */
+export async function findPrefixMatches(
+  db: Database,
+  placeTerms: SearchTerm[],
+  caseTerms: SearchTerm[],
+): Promise<SearchResults> {
+  const wordPrefixQueries = caseTerms.map((term) => selectBestCandidates(term, hasWordPrefixes));
+  const query = sql<{ places: Place[]; cases: CaseSummaryRow[] }>`
+    WITH prefix_matches AS MATERIALIZED (
+      SELECT ${concatenateRows(caseTerms.map(selectCasesByPrefix))} AS items)
+    SELECT ${concatenateRows([selectPlacesByWordPrefix(placeTerms)])} AS places,
+      CASE WHEN jsonb_array_length(items) = ${sql.lit(MAX_RESULT_COUNT * caseTerms.length)}
+        THEN items ELSE items || ${concatenateRows(wordPrefixQueries)} END AS cases
+    FROM prefix_matches`;
+  const [{ places = [], cases = [] } = {}] = await executePrepared(db, query);
+  const caseRows = uniqBy(cases, (row) => row.id).slice(0, MAX_RESULT_COUNT);
+  return { places, cases: caseRows.map(toCaseSummary) };
 }
 
 export function findSimilarPlaces(db: Database, term: SearchTerm): Promise<Place[]> {
   // Rounding makes near-equal similarities tie, so that population decides between them.
-  const similarity = sql`round(similarity(search_text, ${normalizeText(term.text)}) * 5)`;
-  const query = selectMatchingPlaces(db, [term], resemblesText)
-    .orderBy(similarity, 'desc')
-    .orderBy('population', 'desc');
+  const query = sql<Place>`
+    SELECT ${PLACE_COLUMN_LIST} FROM places
+    WHERE ${matchesAnyTerm([term], resemblesText)}
+    ORDER BY round(similarity(search_text, ${normalizeText(term.text)}) * 5) DESC, population DESC
+    LIMIT ${RESULT_LIMIT}`;
   return executePrepared(db, query);
-}
-
-export async function findCasesByPrefix(db: Database, term: SearchTerm): Promise<CaseSummary[]> {
-  const query = selectMatchingCases(db, term, startsWithText)
-    .orderBy('searchText')
-    .limit(sql.lit(MAX_RESULT_COUNT));
-  return (await executePrepared(db, query)).map(toCaseSummary);
-}
-
-export function findCasesByWordPrefix(db: Database, term: SearchTerm): Promise<CaseSummary[]> {
-  return findBestCandidates(db, term, hasWordPrefixes);
 }
 
 export function findSimilarCases(db: Database, term: SearchTerm): Promise<CaseSummary[]> {
   return db.transaction().execute(async (transaction) => {
     // The default of 0.6 misses one wrong letter in the middle of a word, as in "cemetary".
     await sql`SET LOCAL pg_trgm.word_similarity_threshold = 0.5`.execute(transaction);
-    return findBestCandidates(transaction, term, hasSimilarWords);
+    const rows = await executePrepared(transaction, selectBestCandidates(term, hasSimilarWords));
+    return rows.map(toCaseSummary);
   });
 }
 
-async function findBestCandidates(
-  db: Database,
-  term: SearchTerm,
-  condition: TextCondition,
-): Promise<CaseSummary[]> {
-  const candidates = selectMatchingCases(db, term, condition)
-    .select('searchText')
-    .limit(sql.lit(MAX_CANDIDATE_COUNT));
-  const query = db
-    .selectFrom(candidates.as('candidates'))
-    .selectAll()
-    .orderBy(sql`word_similarity(${normalizeText(term.text)}, search_text)`, 'desc')
-    .orderBy('searchText')
-    .limit(sql.lit(MAX_RESULT_COUNT));
-  return (await executePrepared(db, query)).map(toCaseSummary);
+/** Ranks whole names, then prefixes, then word prefixes, and larger places first within each. */
+function selectPlacesByWordPrefix(terms: SearchTerm[]): RawBuilder<Place> {
+  return sql`
+    SELECT ${PLACE_COLUMN_LIST} FROM places
+    WHERE ${matchesAnyTerm(terms, hasWordPrefixes)}
+    ORDER BY ${matchesAnyTerm(terms, equalsText)} DESC,
+      ${matchesAnyTerm(terms, startsWithText)} DESC, population DESC, search_text
+    LIMIT ${RESULT_LIMIT}`;
 }
 
-function selectMatchingPlaces(
-  db: Database,
-  terms: SearchTerm[],
+function selectCasesByPrefix(term: SearchTerm): RawBuilder<CaseSummaryRow> {
+  return sql`${selectMatchingCases(term, startsWithText)} ORDER BY search_text LIMIT ${RESULT_LIMIT}`;
+}
+
+function selectBestCandidates(
+  term: SearchTerm,
   condition: TextCondition,
-): SelectQueryBuilder<DB, 'places', Place> {
-  return db
-    .selectFrom('places')
-    .select(PLACE_COLUMNS)
-    .where(matchesAnyTerm(terms, condition))
-    .limit(sql.lit(MAX_RESULT_COUNT));
+): RawBuilder<CaseSummaryRow> {
+  return sql`
+    SELECT * FROM (${selectMatchingCases(term, condition)} LIMIT ${CANDIDATE_LIMIT}) AS candidates
+    ORDER BY word_similarity(${normalizeText(term.text)}, search_text) DESC, search_text
+    LIMIT ${RESULT_LIMIT}`;
 }
 
 function selectMatchingCases(
-  db: Database,
   term: SearchTerm,
   condition: TextCondition,
-): SelectQueryBuilder<DB, 'cases', CaseSummaryRow> {
-  return db
-    .selectFrom('cases')
-    .select(CASE_SUMMARY_COLUMNS)
-    .where(isApproved)
-    .where(matchesAnyTerm([term], condition));
+): RawBuilder<CaseSummaryRow> {
+  return sql`
+    SELECT ${CASE_COLUMN_LIST}, search_text FROM cases
+    WHERE status = 'approved' AND ${matchesAnyTerm([term], condition)}`;
 }
 
-function matchesAnyTerm(terms: SearchTerm[], condition: TextCondition): RawBuilder<boolean> {
-  const conditions = terms.map(({ text, state }) =>
-    state ? sql`(${condition(text)} AND state = ${state})` : condition(text),
+/** The rows of `queries`, in order, as one JSON array. */
+function concatenateRows<Row>(queries: RawBuilder<Row>[]): RawBuilder<Row[]> {
+  const arrays = queries.map(
+    (query) => sql`to_jsonb(ARRAY(SELECT matches FROM (${query}) AS matches))`,
   );
-  return sql`(${sql.join(conditions, sql` OR `)})`;
+  return sql`${sql.join(arrays, sql` || `)}`;
 }
