@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
+import type { Database } from '../../src/db/database.js';
 import { caseStatusSchema } from '../../src/modules/cases/cases.schemas.js';
+import { insertDrafts } from '../../src/modules/drafts/drafts.repository.js';
 import { findCaseReports } from '../../src/modules/reports/reports.repository.js';
 import { importRoads } from '../../src/modules/roads/roads.service.js';
 import { toLngLat } from '../../src/modules/routing/engine.js';
@@ -12,7 +15,6 @@ import {
   createTestUser,
   TEST_POINT,
 } from '../support/factories.js';
-import { DRAFT_ROW, importRows, selectAllDrafts } from '../support/importFiles.js';
 import { buildRoad } from '../support/roadFactories.js';
 import type { TestServer } from '../support/testServer.js';
 import { createStopIds, getPointAtKm } from '../support/tripFactories.js';
@@ -67,10 +69,7 @@ export async function createFixture(server: TestServer) {
     ),
   );
   const photo = await uploadTestPhoto(api, owner);
-  await importRows(
-    db,
-    range(5).map((index) => ({ ...DRAFT_ROW, title: `Lantern ${index}` })),
-  );
+  const draftIds = await createDraftIds(db, 5);
 
   await createTestPlaces(db, [{}]);
   await importRoads(db, [buildRoad([0, 10].map(getPointAtKm).map(toLngLat))]);
@@ -99,13 +98,27 @@ export async function createFixture(server: TestServer) {
     blocks: userIds,
     cases: caseIds,
     comments: getIds(comments),
-    drafts: getIds(await selectAllDrafts(db)),
+    drafts: draftIds,
     photos: [photo.id],
     saves: caseIds,
     trips: [trip.id],
     users: userIds,
   };
   return { owner, freeUser, suspendedUser, knownValues };
+}
+
+async function createDraftIds(db: Database, draftCount: number) {
+  const points = range(draftCount).map(() => ({ id: randomUUID(), ...TEST_POINT }));
+  const source = { titleKey: 'lantern', fileName: 'cases.csv', rowNumber: 2 };
+  await db
+    .insertInto('importedRows')
+    .values(points.map((point) => ({ ...point, ...source })))
+    .execute();
+  await insertDrafts(
+    db,
+    points.map((point) => ({ ...point, title: 'Lantern' })),
+  );
+  return getIds(points);
 }
 
 function getIds(records: { id: string }[]) {

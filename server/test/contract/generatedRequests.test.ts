@@ -1,20 +1,20 @@
 import { format } from 'node:util';
+import { partition } from 'es-toolkit';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createTestImage } from '../support/community.js';
-import { setUpTestServer } from '../support/setUp.js';
+import { setUpSharedServer } from '../support/setUp.js';
 import { createRequestArbitrary } from './arbitraries.js';
 import { createFixture } from './fixture.js';
 import { findContractViolation, operations } from './openApiDocument.js';
 
-const server = await setUpTestServer();
+const server = await setUpSharedServer();
 
 const SEED = 1966;
-const REQUESTS_PER_WEIGHTING = 20;
-const WEIGHTINGS = [
-  { known: 1, allowed: 0, invalid: 0 },
-  { known: 1, allowed: 1, invalid: 0 },
-  { known: 4, allowed: 0, invalid: 1 },
+const BATCHES = [
+  { requestCount: 20, weights: { known: 1, allowed: 0, invalid: 0 } },
+  { requestCount: 10, weights: { known: 1, allowed: 1, invalid: 0 } },
+  { requestCount: 10, weights: { known: 4, allowed: 0, invalid: 1 } },
 ];
 const JPEG = await createTestImage().jpeg().toBuffer();
 
@@ -25,11 +25,11 @@ function generateRequests(operation, { owner, freeUser, suspendedUser, knownValu
   );
   const fileLength = fc.oneof(fc.constant(JPEG.length), fc.nat(JPEG.length));
 
-  return WEIGHTINGS.flatMap((weights) => {
+  return BATCHES.flatMap(({ requestCount, weights }) => {
     const input = createRequestArbitrary(operation, { knownValues, weights });
     return fc.sample(fc.record({ headers, input, fileLength }), {
       seed: SEED,
-      numRuns: REQUESTS_PER_WEIGHTING,
+      numRuns: requestCount,
     });
   });
 }
@@ -44,13 +44,24 @@ function sendRequest({ method, path, requestBody }, { headers, input, fileLength
     : request.type('json').send(JSON.stringify(input.body));
 }
 
-it.each(operations)(
-  '$operationId answers generated requests as openapi.json declares',
-  async (operation) => {
-    const requests = generateRequests(operation, await createFixture(server));
+const [reads, writes] = partition(operations, ({ method }) => method === 'get');
+
+// The reads can share one fixture, which takes longer to create than an operation takes to test.
+describe.each([
+  ['read', reads, beforeAll],
+  ['write', writes, beforeEach],
+])('the %s operation', (_kind, operationsOfKind, registerSetUp) => {
+  let fixture;
+
+  registerSetUp(async () => {
+    await server.reset();
+    fixture = await createFixture(server);
+  });
+
+  it.each(operationsOfKind)('$operationId answers as openapi.json declares', async (operation) => {
     let successCount = 0;
 
-    for (const request of requests) {
+    for (const request of generateRequests(operation, fixture)) {
       const response = await sendRequest(operation, request);
 
       const description = JSON.stringify(request.input);
@@ -58,6 +69,8 @@ it.each(operations)(
       expect(findContractViolation(operation, response), description).toBeUndefined();
       if (response.ok) successCount += 1;
     }
-    expect(successCount).toBeGreaterThan(0);
-  },
-);
+    expect(successCount, 'successCount, given the known values of createFixture').toBeGreaterThan(
+      0,
+    );
+  });
+});

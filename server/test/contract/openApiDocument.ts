@@ -47,7 +47,9 @@ const { paths, components } = JSON.parse(
 ) as OpenApiDocument;
 
 const ajv = ajvFormats.default(new Ajv2020({ strict: false }));
-const compileValidator = memoize((schema: JsonSchema) => ajv.compile({ ...schema, components }));
+const compileValidator = memoize((schema: JsonSchema) => ajv.compile({ ...schema, components }), {
+  getCacheKey: JSON.stringify,
+});
 
 export const operations = Object.entries(paths).flatMap(([path, operationsByMethod]) =>
   Object.entries(operationsByMethod).map(

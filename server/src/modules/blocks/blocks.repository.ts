@@ -35,6 +35,18 @@ export async function deleteBlock(
     .execute();
 }
 
-export function findBlockedUsers(db: Database, blockerId: string, cursor: TimeCursor | undefined): Promise<Page<BlockedUser>> {
-  return fetchPageByTime(db.selectFrom('blocks').innerJoin('users', 'users.id', 'blocks.blockedId').select(['id', 'displayName', 'blockedAt']).where('blockerId', '=', blockerId), { sortColumns: ['blockedAt', 'id'], cursor, pageSize: PAGE_SIZE }, identity);
+export function findBlockedUsers(
+  db: Database,
+  blockerId: string,
+  cursor: TimeCursor | undefined,
+): Promise<Page<BlockedUser>> {
+  return fetchPageByTime(
+    db
+      .selectFrom('blocks')
+      .innerJoin('users', 'users.id', 'blocks.blockedId')
+      .select(['id', 'displayName', 'blockedAt'])
+      .where('blockerId', '=', blockerId),
+    { sortColumns: ['blockedAt', 'id'], cursor, pageSize: PAGE_SIZE },
+    identity,
+  );
 }
