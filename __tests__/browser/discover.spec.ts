@@ -1,6 +1,8 @@
 import { expect, test } from '@playwright/test';
 
-import { clickPin, createCase, recordOpenedUrls } from './preview';
+import { clickPin, createCase, recordOpenedUrls, resetServer } from './preview';
+
+test.beforeEach(({ page }) => resetServer(page));
 
 test('goes from onboarding to Directions at the access point', async ({ page }) => {
   await createCase(page, {

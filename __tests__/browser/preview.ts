@@ -34,3 +34,23 @@ export async function clickPin(page: Page, title: string) {
   );
   await container.click({ position: await position.jsonValue() });
 }
+
+export function clickButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).last().click();
+}
+
+export async function signUp(page: Page, email: string) {
+  await page.getByLabel('Email').fill(email);
+  await clickButton(page, 'Send code');
+  const codeField = page.getByLabel('Code', { exact: true });
+  await codeField.waitFor();
+  const response = await page.request.post(`${process.env.CONTROL_URL}/last-code`, {
+    data: { email },
+  });
+  await codeField.fill((await response.json()).code);
+  await clickButton(page, 'Skip for now');
+}
+
+export async function resetServer(page: Page) {
+  await page.request.post(`${process.env.CONTROL_URL}/reset`, { failOnStatusCode: true });
+}

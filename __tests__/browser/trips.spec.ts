@@ -1,24 +1,8 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
-import { createCase } from './preview';
+import { clickButton, createCase, resetServer, signUp } from './preview';
 
-const EMAIL = 'driver@lorepike.test';
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-async function signUp(page: Page) {
-  await page.getByLabel('Email').fill(EMAIL);
-  await clickButton(page, 'Send code');
-  const codeField = page.getByLabel('Code', { exact: true });
-  await codeField.waitFor();
-  const response = await page.request.post(`${process.env.CONTROL_URL}/last-code`, {
-    data: { email: EMAIL },
-  });
-  await codeField.fill((await response.json()).code);
-  await clickButton(page, 'Skip for now');
-}
+test.beforeEach(({ page }) => resetServer(page));
 
 test('reorders the stops of a new trip by drag', async ({ page }) => {
   await createCase(page, { title: 'Asylum', lat: 39.4, lng: -82.1 });
@@ -28,7 +12,7 @@ test('reorders the stops of a new trip by drag', async ({ page }) => {
   await clickButton(page, 'Use my location');
   await page.getByRole('tab', { name: 'Trips' }).click();
   await clickButton(page, 'New Trip');
-  await signUp(page);
+  await signUp(page, 'driver@lorepike.test');
   for (const name of [
     'Create trip',
     'Keep exploring',

@@ -16,7 +16,11 @@ export function SignInCard(): ReactElement {
   const isCompact = useIsCompactScreen();
   return (
     <Card>
-      <SceneArt scene="lake_monster" style={[styles.art, { height: isCompact ? 130 : 190 }]} />
+      <SceneArt
+        scene="lake_monster"
+        contentPosition={{ top: '40%' }}
+        style={[styles.art, { height: isCompact ? 130 : 190 }]}
+      />
       <Text role="heading" variant="heading">
         Start your case file
       </Text>
