@@ -16,8 +16,10 @@ async function startServer(): Promise<WorkerServer> {
   const child = spawn(process.execPath, ['--import', 'tsx', 'test/serve.ts'], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, PORT: '0' },
-    stdio: ['ignore', 'pipe', 'inherit'],
+    // An inherited stderr would hold the worker's pipe open, and Jest could not exit.
+    stdio: ['ignore', 'pipe', 'pipe'],
   });
+  child.stderr.pipe(process.stderr);
   const addressLine = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).once('line', resolve);
     child.once('exit', (code) =>
@@ -26,8 +28,7 @@ async function startServer(): Promise<WorkerServer> {
   });
   child.stdout.pipe(process.stderr);
   // The server outlives this test file. setup/globalTeardown.js stops it.
-  (child.stdout as Socket).unref();
-  child.unref();
+  for (const handle of [child, child.stdout as Socket, child.stderr as Socket]) handle.unref();
   return { ...JSON.parse(addressLine), pid: child.pid };
 }
 
