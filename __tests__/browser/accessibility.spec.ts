@@ -1,7 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
-import { clickButton, createCase, resetServer, signUp } from './preview';
+import { createCase, resetServer, signUp } from './preview';
 
 /** The control that opens each screen, in order. */
 const SIGNED_OUT_STEPS = [
