@@ -82,7 +82,7 @@ describe('Download this area', () => {
     expect(await screen.findByText(/is ready to use offline/)).toBeOnTheScreen();
   });
 
-  it('withdraws Retry when the user starts the failed download again', async () => {
+  it('hides Retry when the user starts the failed download again', async () => {
     const device = await renderApp();
     await openDownloadSheet();
     await screen.findByRole('button', { name: 'Start download' });

@@ -10,6 +10,7 @@ import {
   restartApp,
   server,
   setUpApp,
+  signOut,
 } from '../support';
 import {
   fillSubmission,
@@ -123,16 +124,14 @@ describe('Submit Case', () => {
     expect(screen.queryByLabelText('Title')).toBeNull();
   });
 
-  it('starts empty, with no photo file left, after a case is sent', async () => {
+  it('starts empty after a case is sent', async () => {
     await renderSignedInApp();
     await fillSubmission('The Grassman');
-    await addPhoto();
     await sendSubmission();
 
     await pressButton('Submit a case');
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
-    expect(Paths.document.list()).toEqual([]);
   });
 });
 
@@ -176,15 +175,23 @@ describe('photos', () => {
     expect(await screen.findByText('Open Settings')).toBeOnTheScreen();
   });
 
+  it('deletes the photo files of a sent case', async () => {
+    await renderSignedInApp();
+    await fillSubmission('The Grassman');
+    await addPhoto();
+
+    await sendSubmission();
+
+    expect(Paths.document.list()).toEqual([]);
+  });
+
   it("deletes a draft's photo files on sign-out", async () => {
     await renderSignedInApp();
     await pressButton('Submit a case');
     await addPhoto();
     await pressButton('Close');
-    await openTab('Profile');
-    await pressButton(/^Sign out/);
 
-    await pressButton('Sign out');
+    await signOut();
 
     await waitFor(() => expect(Paths.document.list()).toEqual([]));
   });

@@ -30,12 +30,19 @@ const STOP_TITLES = ['Asylum', 'Bridge', 'Cave'];
 setUpApp();
 
 describe('Trip Detail', () => {
-  it('draws numbered stops and dashed estimated legs', async () => {
+  it('numbers the stops on the map', async () => {
     await renderTrip(['Asylum', 'Bridge']);
 
     const map = await findMap();
 
     expect(map.getWaypoints()).toMatchObject([{ stopNumber: 1 }, { stopNumber: 2 }]);
+  });
+
+  it('marks an estimated leg as one', async () => {
+    await renderTrip(['Asylum', 'Bridge']);
+
+    const map = await findMap();
+
     expect(map.getRouteLegs()).toMatchObject([{ isEstimate: true }]);
     expect(screen.getByText('about 8.1 mi · 16 min')).toBeOnTheScreen();
   });
@@ -120,12 +127,20 @@ describe('editing stops', () => {
     await expectServerStopTitles(user, ['Cave', 'Bridge']);
   });
 
-  it('rolls a failed edit back, and applies it on Retry', async () => {
+  it('rolls a failed edit back', async () => {
+    const { device } = await renderTrip(STOP_TITLES);
+    device.failRequests('PATCH /trips', 'server_error', 1);
+
+    await dropStop(2, 0);
+
+    await screen.findByText('Can’t reach Lorepike. Check your connection.');
+    expect(getStopTitles()).toEqual(STOP_TITLES);
+  });
+
+  it('applies a failed edit on Retry', async () => {
     const { user, device } = await renderTrip(STOP_TITLES);
     device.failRequests('PATCH /trips', 'server_error', 1);
     await dropStop(2, 0);
-    await screen.findByText('Can’t reach Lorepike. Check your connection.');
-    expect(getStopTitles()).toEqual(STOP_TITLES);
 
     await pressButton('Retry');
 

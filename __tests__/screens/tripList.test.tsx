@@ -39,7 +39,7 @@ it("shows a trip's stop count and estimated totals on its card", async () => {
   expect(await screen.findByText('2 stops · about 8.1 mi · 16 min')).toBeOnTheScreen();
 });
 
-it('opens a new trip and celebrates the first one', async () => {
+it('opens a new trip under its trimmed name', async () => {
   await openNewTripForm();
   await enterText('Trip name', '  Ghosts & <Lights> ');
 

@@ -94,7 +94,7 @@ describe('getCoverage', () => {
       'partial',
     ],
     ['inside a box across the antimeridian', [179, 51, -179, 52], [[170, 50, -170, 53]], 'full'],
-  ])('rates an area %s', (_description, bbox, boxes, expectedCoverage) => {
+  ])('classifies an area %s', (_description, bbox, boxes, expectedCoverage) => {
     expect(getCoverage(bbox, boxes)).toBe(expectedCoverage);
   });
 });

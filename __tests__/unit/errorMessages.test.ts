@@ -8,6 +8,6 @@ it.each([
     'That’s too many tries for now. Try again in 2 minutes.',
   ],
   [{ code: 'code_of_a_newer_server' }, 'Something went wrong. Please try again.'],
-])('words the problem %j as "%s"', (problem, expectedMessage) => {
+])('maps the problem %j to "%s"', (problem, expectedMessage) => {
   expect(getErrorMessage(new ApiError(problem))).toBe(expectedMessage);
 });

@@ -18,9 +18,12 @@ it.each([
   ['an unchanged plan', { isPremium: true, premiumExpiresAt: FUTURE }, FUTURE, false],
   ['a recorded lapse', { isPremium: false, premiumExpiresAt: PAST }, PAST, false],
   ["another account's plan", { isPremium: false, premiumExpiresAt: null }, FUTURE, false],
-])('hasSubscriptionChanged handles %s', (_description, user, expiresAt, expected) => {
-  expect(hasSubscriptionChanged(user as User, { receipt: 'receipt', expiresAt })).toBe(expected);
-});
+])(
+  'hasSubscriptionChanged for %s (%j, store expiry %s) is %s',
+  (_description, user, expiresAt, expected) => {
+    expect(hasSubscriptionChanged(user as User, { receipt: 'receipt', expiresAt })).toBe(expected);
+  },
+);
 
 it('rounds the yearly saving down', () => {
   const monthlyPlan: Plan = { id: 'monthly', period: 'month', price: 4.99, priceLabel: '$4.99' };

@@ -11,7 +11,7 @@ export const MAX_ZOOM = 18;
 /** The zoom of an initial camera target that names none. */
 export const DEFAULT_ZOOM = 9;
 
-/** About a day's outing across. */
+/** Shows about 115 miles across a phone in the middle of the US. */
 export const REGION_ZOOM = 7;
 export const TOWN_ZOOM = 9.5;
 

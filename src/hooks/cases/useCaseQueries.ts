@@ -1,4 +1,4 @@
-// Each hook answers at once from the phone, and gives way to the server's reply when it arrives.
+// Each hook returns the offline catalog's result until the server's reply arrives.
 
 import { keepPreviousData, skipToken, useQuery, type QueryMeta } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
@@ -159,7 +159,7 @@ export function useSearchResults(
   const offlineMatches = resultKinds.some((kind) => offlineData?.[kind].length)
     ? offlineData
     : undefined;
-  // While the server keeps up with typing, its previous results stay, so the list does not flicker.
+  // Until a reply is slow, the previous reply stays, so that the list does not flicker.
   const data = offlineCoverage ? offlineMatches : (query.data ?? offlineMatches);
   return { data, error: query.error, refetch: query.refetch, offlineCoverage };
 }

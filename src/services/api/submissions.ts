@@ -6,7 +6,7 @@ import type { Coordinates } from '@/models/geo';
 
 import type { ApiClient } from './client';
 
-/** Five photos can share one bar of signal. */
+/** Up to five uploads run in parallel, possibly on a slow connection. */
 const UPLOAD_TIMEOUT_MS = 120_000;
 
 interface DuplicateQuery extends Coordinates {
