@@ -61,8 +61,7 @@ const lightColors = {
   link: '#0059CC',
   linkFill: '#DFE9F5',
   primary: '#0066CC',
-  destructive: '#C62828',
-  /** Text and icons on `primary`, `destructive` and the category fills. */
+  /** Text and icons on `primary` and the category fills. */
   onFill: '#FFFFFF',
   /** Behind night artwork, in both themes. */
   night: '#0C0E2A',
@@ -106,7 +105,6 @@ export const darkTheme: Theme = {
     link: '#6CB4FF',
     linkFill: '#263554',
     primary: '#0A6CDF',
-    destructive: '#C62828',
     onFill: '#FFFFFF',
     night: '#0C0E2A',
     warning: '#F5D65B',
