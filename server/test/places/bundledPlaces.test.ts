@@ -34,6 +34,12 @@ it('lists a town once when its two sources spell it differently', async () => {
   expect(response.body.places).toMatchObject([{ name: "Coeur d'Alene" }]);
 });
 
+it('gives no village the population of the city near it', async () => {
+  const response = await api.post('/downloads').send({ boxes: [[-83, 38, -82, 39]] });
+
+  expect(response.body.places[0]).toMatchObject({ name: 'Huntington', state: 'WV' });
+});
+
 it('names the nearest town as the locality of a point', async () => {
   expect(await getLocality(db, TEST_POINT)).toBe('Point Pleasant, WV');
 });

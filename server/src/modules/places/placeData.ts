@@ -14,8 +14,38 @@ const TOWN_NAME_OVERRIDES: Record<string, string> = {
   'New York': 'New York City',
 };
 
-// GeoNames gives this village 288,649 people, which would rank it above every city near it.
-const POPULATION_OVERRIDES: Record<string, number> = { 'Meads, KY': 0 };
+// GeoNames gives each of these the population of a city near it, so that it would rank as a city.
+const TOWNS_WITH_WRONG_POPULATION = new Set([
+  'East Chattanooga, TN',
+  'East Hampton, VA',
+  'East Independence, MO',
+  'East Norwalk, CT',
+  'East Pensacola Heights, FL',
+  'Enchanted Hills, NM',
+  'Framingham Center, MA',
+  'Ironville, KY',
+  'Lexington-Fayette, KY',
+  'Meads, KY',
+  'Metairie Terrace, LA',
+  'Minnetonka Mills, MN',
+  'New South Memphis, TN',
+  'North Chicopee, MA',
+  'North La Crosse, WI',
+  'North Peoria, IL',
+  'North Stamford, CT',
+  'Portsmouth Heights, VA',
+  'Sandy Hills, UT',
+  'South Boston, MA',
+  'South Peabody, MA',
+  'South Suffolk, VA',
+  'South Vineland, NJ',
+  'Tempe Junction, AZ',
+  'West Albany, NY',
+  'West Coon Rapids, MN',
+  'West Gulfport, MS',
+  'West Lynchburg, VA',
+  'West Raleigh, NC',
+]);
 
 export function loadZipCodes(): ZipCodes[] {
   return Object.keys(STATE_NAMES)
@@ -59,7 +89,7 @@ function loadGeoNamesTowns(): PlaceRow[] {
         state: adminCode,
         lat,
         lng,
-        population: POPULATION_OVERRIDES[`${name}, ${adminCode}`] ?? population,
+        population: TOWNS_WITH_WRONG_POPULATION.has(`${name}, ${adminCode}`) ? 0 : population,
       };
     })
     .sort((first, second) => second.population - first.population);
