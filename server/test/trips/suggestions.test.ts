@@ -82,6 +82,14 @@ describe('GET /trips/:id/suggestions', () => {
     expect(await getSuggestedIds(testTrip, { categories: 'uap,cryptid' })).toEqual(expectedIds);
   });
 
+  it('applies accessType before the limit of 40', async () => {
+    const testTrip = await createNorthboundTrip();
+    await createCasesAtKm(db, Array(50).fill(10), { accessType: 'ticketed' });
+    const expectedIds = await createCasesAtKm(db, [10], { lng: -82.2, accessType: 'any_time' });
+
+    expect(await getSuggestedIds(testTrip, { accessType: 'any_time' })).toEqual(expectedIds);
+  });
+
   it('keeps a lone case when one town has more than the 40 that are listed', async () => {
     const testTrip = await createNorthboundTrip();
     await createCasesAtKm(db, Array(50).fill(10));

@@ -83,11 +83,10 @@ export async function listSuggestions(
   { filter, maxDetourS }: SuggestionQuery,
   signal: AbortSignal,
 ): Promise<TripSuggestion[]> {
-  const { categories, accessType } = toFilterParams(filter);
-  const params = { path: { id }, query: { categories, maxDetourS } };
+  const params = { path: { id }, query: { ...toFilterParams(filter), maxDetourS } };
   const page = await api.send((client) => client.GET('/trips/{id}/suggestions', { params }), {
     ...ROUTING_OPTIONS,
     signal,
   });
-  return page.items.filter((item) => !accessType || item.case.accessType === accessType);
+  return page.items;
 }

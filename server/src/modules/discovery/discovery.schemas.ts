@@ -14,7 +14,7 @@ import { caseSummarySchema, categorySchema } from '../cases/cases.schemas.js';
 const MAX_MARKER_COUNT = 300;
 const MAX_NEARBY_RADIUS_MI = 100;
 
-const caseFilterSchema = z.object({
+export const caseFilterSchema = z.object({
   categories: createListParamSchema(z.array(categorySchema))
     .optional()
     .describe('Comma-separated Category values. Omit it for all categories.'),

@@ -37,14 +37,14 @@ export async function listSuggestions(
   dependencies: Dependencies,
   ownerId: string,
   tripId: string,
-  { categories, maxDetourS }: SuggestionQuery,
+  { maxDetourS, ...filter }: SuggestionQuery,
 ): Promise<Page<Suggestion>> {
   const trip = await getTrip(dependencies, ownerId, tripId);
   const cases = await findCasesAlongCorridor(dependencies.db, {
+    ...filter,
     sections: getCorridorSections(trip.routeGeometry, getWaypoints(trip)),
     // A detour covers the distance from the route twice.
     radiusM: getMaxDriveDistanceM(maxDetourS / 2),
-    categories,
     excludedIds: trip.stopIds,
     limit: MAX_CANDIDATES,
   });

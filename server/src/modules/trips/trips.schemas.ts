@@ -3,13 +3,13 @@ import { nameSchema } from '../../common/namedSchemas.js';
 import {
   coordinatesSchema,
   createIdListSchema,
-  createListParamSchema,
   createNumberParamSchema,
   createTextSchema,
   idSchema,
   timestampSchema,
 } from '../../common/schemas.js';
 import { caseSchema, caseSummarySchema, categorySchema } from '../cases/cases.schemas.js';
+import { caseFilterSchema } from '../discovery/discovery.schemas.js';
 import { boxSchema, lineStringSchema, routeLegSchema } from '../routing/routing.schemas.js';
 
 export const MAX_TRIP_STOPS = 25;
@@ -103,8 +103,7 @@ export const surpriseRequestSchema = nameSchema(
   ]),
 );
 
-export const suggestionQuerySchema = z.object({
-  categories: createListParamSchema(z.array(categorySchema)).optional(),
+export const suggestionQuerySchema = caseFilterSchema.extend({
   maxDetourS: createNumberParamSchema(z.int().min(60).max(7200)).default(3600),
 });
 
