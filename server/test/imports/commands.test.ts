@@ -33,7 +33,7 @@ describe('import-cases', () => {
     expect(output.split('\n')).toEqual([
       'Row 3: Duplicate: repeats row 2',
       'Row 4: Imported as draft: accessNote is missing',
-      'Row 5: Skipped: lat "NA": must be degrees from -90 to 90',
+      'Row 5: Skipped: lat "NA", lng "-82.1371": must be one latitude (±90) and one longitude (±180) in degrees',
       '',
       expect.stringContaining('Columns read: title=title, category=category'),
       'Columns ignored: county',

@@ -74,6 +74,14 @@ describe('columns', () => {
     expect(rows[0].title).toBe('Old Mill');
   });
 
+  it('prefers the exact spelling of an override to an equivalent header', async () => {
+    const text = 'name,Name,lat,lng\nMason County,Old Mill,38.5,-82.25';
+
+    const { rows } = await parseCsvText(text, { columnOverrides: { title: 'Name' } });
+
+    expect(rows[0].title).toBe('Old Mill');
+  });
+
   it('reads a field from no column when its override is empty', async () => {
     const text = `${HEADER},category\n${RECORD},watermill`;
 

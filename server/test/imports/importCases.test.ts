@@ -80,7 +80,6 @@ describe('shouldPublish', () => {
     ['title has 81 characters, maximum 80', { title: '👻'.repeat(81) }],
     ['story has 9 characters, minimum 20', { story: 'Too short' }],
     ['category is missing', { category: '' }],
-    ['accessLng is missing', { accessLng: '' }],
     ['accessNote is missing', { accessNote: '' }],
     [
       'the access point is more than 2000 m from the case point',
@@ -92,6 +91,16 @@ describe('shouldPublish', () => {
 
     expect(results).toEqual([{ rowNumber: 2, outcome: 'imported', reasons: [expectedReason] }]);
     expect(await selectAllCases(db)).toEqual([]);
+  });
+
+  it('keeps a row without an access point as a draft', async () => {
+    const row = { ...COMPLETE_ROW, accessLat: '', accessLng: '' };
+
+    const results = await importRows(db, [row], PUBLISH);
+
+    expect(results).toMatchObject([
+      { outcome: 'imported', reasons: ['accessLat is missing', 'accessLng is missing'] },
+    ]);
   });
 });
 

@@ -52,6 +52,14 @@ describe('GeoJSON', () => {
     expect(rows).toEqual([OLD_MILL]);
   });
 
+  it('reads a positive longitude of a geometry as east', async () => {
+    const text = buildGeoJson({ type: 'Point', coordinates: [82.25, 38.5] });
+
+    const { rows } = await parseTestFile('cases.geojson', text);
+
+    expect(rows).toEqual([{ ...OLD_MILL, lng: 82.25 }]);
+  });
+
   it.each([
     [LINE, '1: geometry is a LineString, not one point'],
     [
@@ -94,6 +102,33 @@ describe('KML', () => {
     const { rows } = await parseTestFile('cases.kml', buildKml(buildPlacemark(data + KML_POINT)));
 
     expect(rows).toEqual([{ ...OLD_MILL, category: 'ghost_lore' }]);
+  });
+
+  it.each(['Description', 'Story', 'Notes'])(
+    'reads the story from the %s column that Google My Maps repeats in the description',
+    async (header) => {
+      const placemark = buildPlacemark(`
+        <description><![CDATA[<img src="mill.jpg" /><br><br>Built: 1850<br>${header}: Wheel turns]]></description>
+        <ExtendedData>
+          <Data name="Built"><value>1850</value></Data>
+          <Data name="${header}"><value>Wheel turns</value></Data>
+          <Data name="gx_media_links"><value>mill.jpg</value></Data>
+        </ExtendedData>${KML_POINT}`);
+
+      const { rows } = await parseTestFile('cases.kml', buildKml(placemark));
+
+      expect(rows).toEqual([{ ...OLD_MILL, story: 'Wheel turns' }]);
+    },
+  );
+
+  it('keeps a description that has text of its own before the columns', async () => {
+    const placemark = buildPlacemark(`
+      <description><![CDATA[Wheel turns<br>Built: 1850]]></description>
+      <ExtendedData><Data name="Built"><value>1850</value></Data></ExtendedData>${KML_POINT}`);
+
+    const { rows } = await parseTestFile('cases.kml', buildKml(placemark));
+
+    expect(rows).toEqual([{ ...OLD_MILL, story: 'Wheel turns\nBuilt: 1850' }]);
   });
 
   it.each([
@@ -163,6 +198,16 @@ describe('GPX', () => {
       expect(rows).toEqual([{ ...OLD_MILL, story: 'Built 1850' }]);
     },
   );
+
+  it('reads the story from cmt in each waypoint that has no desc', async () => {
+    const waypoints = ['<desc>Built 1850</desc>', '<cmt>Exit 4</cmt>'].map(
+      (note) => `<wpt lat="38.5" lon="-82.25"><name>Old Mill</name>${note}</wpt>`,
+    );
+
+    const { rows } = await parseTestFile('cases.gpx', `<gpx>${waypoints.join('')}</gpx>`);
+
+    expect(rows.map(({ story }) => story)).toEqual(['Built 1850', 'Exit 4']);
+  });
 
   it('accounts for routes, tracks and waypoints without a point', async () => {
     const { reasons } = await parseTestFile('cases.gpx', '<gpx><wpt lat=""/><rte/><trk/></gpx>');

@@ -9,7 +9,16 @@ const SYNONYMS_BY_FIELD = {
   locality: [],
   lat: ['latitude'],
   lng: ['longitude', 'lon', 'long'],
-  coordinates: ['coords', 'latlng', 'latlon', 'latlong', 'gps', 'wkt'],
+  coordinates: [
+    'coords',
+    'latlng',
+    'latlon',
+    'latlong',
+    'latitudelongitude',
+    'gps',
+    'gpscoordinates',
+    'wkt',
+  ],
   accessLat: ['accesslatitude'],
   accessLng: ['accesslongitude', 'accesslon', 'accesslong'],
   accessCoordinates: ['accesspoint'],
@@ -28,7 +37,7 @@ export type Field = keyof typeof SYNONYMS_BY_FIELD;
 /** Vaguer headers, in order of preference, for a field that has none of its synonyms. */
 const FALLBACKS_BY_FIELD: Partial<Record<Field, string[]>> = {
   title: ['place', 'site', 'location'],
-  story: ['details', 'summary', 'text', 'notes', 'comment', 'cmt'],
+  story: ['details', 'summary', 'text', 'notes', 'comment'],
   lat: ['y'],
   lng: ['x'],
 };
@@ -63,9 +72,10 @@ export function mapColumns(headers: string[], overrides: ColumnOverrides): Field
   );
   const overriddenColumns = FIELDS.flatMap((field) => {
     const override = overrides[field];
-    return override
-      ? filterHeaders(headers, [override]).map((header) => [header, field] as const)
-      : [];
+    if (!override) return [];
+    // The exact spelling chooses between headers such as "name" and "Name".
+    const matches = headers.includes(override) ? [override] : filterHeaders(headers, [override]);
+    return matches.map((header) => [header, field] as const);
   });
   return new Map([...detectedColumns, ...overriddenColumns]);
 }
@@ -90,7 +100,7 @@ export function resolveColumns(
   if (!fields.has('title')) problems.push('No column holds the title. Pass --column title=HEADER.');
   if (!hasPoint) {
     problems.push(
-      'No columns hold the point. Pass --column lat=HEADER --column lng=HEADER, or --column coordinates=HEADER.',
+      'No columns hold the point, and addresses are not geocoded. Pass --column lat=HEADER --column lng=HEADER, or --column coordinates=HEADER.',
     );
   }
   if (problems.length === 0) return fieldsByHeader;

@@ -1,19 +1,19 @@
-export type Axis = 'lat' | 'lng';
+type Axis = 'lat' | 'lng';
 
 /** The positive hemisphere, then the negative one. */
 const HEMISPHERES_BY_AXIS: Record<Axis, [string, string]> = { lat: ['N', 'S'], lng: ['E', 'W'] };
 
 const NUMBER = String.raw`(?:\d+(?:\.\d*)?|\.\d+)`;
-const DECIMAL_DEGREES = new RegExp(String.raw`^(${NUMBER}(?:E[-+]?\d+)?) ?[°º]?$`);
+const DECIMAL_DEGREES = new RegExp(String.raw`^(${NUMBER}(?:E[-+]?\d+)?) ?[°º˚]?$`);
 const SEXAGESIMAL_DEGREES = new RegExp(
-  String.raw`^(\d+) ?[°º] ?(${NUMBER})(?: ?['′’](?: ?(${NUMBER}) ?(?:["″”]|'')?)?)?$`,
+  String.raw`^(\d+)[ :°º˚]+(${NUMBER})(?:[ :'′’]+(?:(${NUMBER})[ "″”'′’]*)?)?$`,
 );
 const SIGNED_MAGNITUDE = /^([-+NSEW]?) ?(.*?) ?([NSEW]?)$/;
 const WKT_POINT = /^POINT ?Z? ?\( ?(\S+) ([^ )]+)[^)]*\)$/i;
 // The less ambiguous separators come first, because a comma may be a decimal comma.
 const PAIR_SEPARATORS = [';', ', ', ',', /(?<=[NS]) (?=.*[EW]$)/i, / (?=[EW])/i, ' '];
 
-/** Reads "-82.1371", "-82,1371", "82.1371° W" or "82°08'13.6"W", and returns undefined otherwise. */
+/** Reads "-82.137", "-82,137", "82.137° W", "82°08'13"W" or "82 08 13 W", or returns undefined. */
 export function parseDegrees(text: string, axis: Axis): number | undefined {
   const normalizedText = collapseSpaces(text).toUpperCase().replace(',', '.').replace(/^[−–]/, '-');
   const [, prefix = '', magnitudeText = '', suffix = ''] =

@@ -33,7 +33,8 @@ export function planRow(
   const { rowNumber, skipReason } = row;
   if (skipReason) return { rowNumber, outcome: 'skipped', reasons: [skipReason] };
 
-  const { fields, problems } = parseRow(getFieldValues(row, fieldsByHeader));
+  const values = getFieldValues(row, fieldsByHeader);
+  const { fields, problems } = parseRow(values, row.point ? 'geometry' : 'columns');
   if (!fields) return { rowNumber, outcome: 'skipped', reasons: problems };
 
   fields.category ??= defaults?.category;

@@ -1,11 +1,5 @@
 import { z } from 'zod';
-import {
-  createTextSchema,
-  idSchema,
-  latitudeSchema,
-  longitudeSchema,
-  timestampInputSchema,
-} from '../../common/schemas.js';
+import { createTextSchema, idSchema, timestampInputSchema } from '../../common/schemas.js';
 import { getAccessDistanceM, MAX_ACCESS_DISTANCE_M } from '../cases/accessPoint.js';
 import {
   accessTypeSchema,
@@ -14,13 +8,10 @@ import {
   coverSceneSchema,
   verificationSchema,
 } from '../cases/cases.schemas.js';
-import { caseFormSchema } from '../submissions/submissions.schemas.js';
+import { caseFormSchema, type CaseForm } from '../submissions/submissions.schemas.js';
 import { normalizeName } from './columns.js';
-import { parseDegrees, type Axis } from './coordinates.js';
 
 const unlimitedTextSchema = createTextSchema(1, Infinity);
-const latitudeTextSchema = createDegreesSchema('lat', latitudeSchema);
-const longitudeTextSchema = createDegreesSchema('lng', longitudeSchema);
 
 export const categoryLabelSchema = createLabelSchema(categorySchema.options, {
   haunting: ['hauntings', 'haunted'],
@@ -29,21 +20,13 @@ export const categoryLabelSchema = createLabelSchema(categorySchema.options, {
   strange_story: ['strange stories'],
 });
 
-/** A row that fails this schema is skipped. */
-export const requiredFieldsSchema = z.object({
-  title: unlimitedTextSchema,
-  lat: latitudeTextSchema,
-  lng: longitudeTextSchema,
-});
-
-/** A value that fails this schema is reported and left out, and its row stays a draft. */
-export const optionalFieldsSchema = z
+/** The fields of a row other than its points. An invalid value is reported and left out. */
+export const rowFieldsSchema = z
   .object({
+    title: unlimitedTextSchema,
     category: categoryLabelSchema,
     story: unlimitedTextSchema,
     locality: caseTextSchemas.locality,
-    accessLat: latitudeTextSchema,
-    accessLng: longitudeTextSchema,
     accessNote: unlimitedTextSchema,
     accessType: createLabelSchema(accessTypeSchema.options, { any_time: ['open any time'] }),
     accessCheckedAt: timestampInputSchema,
@@ -62,16 +45,9 @@ export const publishableCaseSchema = caseFormSchema.refine(
   `the access point is more than ${MAX_ACCESS_DISTANCE_M} m from the case point`,
 );
 
-export type RowFields = z.output<typeof requiredFieldsSchema> &
-  z.output<typeof optionalFieldsSchema>;
-
-function createDegreesSchema(axis: Axis, rangeSchema: z.ZodNumber): z.ZodType<number, string> {
-  const error = `must be degrees from ${rangeSchema.minValue} to ${rangeSchema.maxValue}`;
-  return z
-    .string()
-    .transform((text) => rangeSchema.safeParse(parseDegrees(text, axis)).data)
-    .pipe(z.number({ error }));
-}
+export type RowFields = z.output<typeof rowFieldsSchema> &
+  Pick<CaseForm, 'title' | 'lat' | 'lng'> &
+  Partial<Pick<CaseForm, 'accessLat' | 'accessLng'>>;
 
 /** Accepts a value or one of its synonyms, in any letter case and with any spacing. */
 function createLabelSchema<Value extends string>(

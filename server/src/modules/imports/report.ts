@@ -10,6 +10,8 @@ const OUTCOME_LABELS: Record<RowOutcome, string> = {
   skipped: 'Skipped',
 };
 
+const MAX_QUOTED_LENGTH = 60;
+
 export interface RowResult {
   rowNumber: number;
   outcome: RowOutcome;
@@ -36,8 +38,13 @@ export function describeIssues(error: z.ZodError, input: Record<string, unknown>
       return `${field} has ${length} characters, maximum ${issue.maximum}`;
     if (issue.code === 'too_small')
       return `${field} has ${length} characters, minimum ${issue.minimum}`;
-    return `${field} ${JSON.stringify(value)}: ${issue.message}`;
+    return `${quoteField(field, value)}: ${issue.message}`;
   });
+}
+
+export function quoteField(field: string, value: string): string {
+  const ellipsis = value.length > MAX_QUOTED_LENGTH ? '…' : '';
+  return `${field} ${JSON.stringify(value.slice(0, MAX_QUOTED_LENGTH) + ellipsis)}`;
 }
 
 /** The summary comes last, so that it stays on screen after a long list of rows. */

@@ -20,5 +20,11 @@ function convertElement(rowNumber: number, element: Element, document: Document)
   if (!feature) return createSkippedRow(rowNumber, 'lat and lon attributes must be numbers');
   // The attributes are read again because togeojson truncates lat="38,84" to 38.
   const point = { lat: element.getAttribute('lat') ?? '', lng: element.getAttribute('lon') ?? '' };
-  return { ...convertFeature(rowNumber, feature), point };
+  // A handheld writes a waypoint's note to cmt alone.
+  const {
+    cmt,
+    desc = cmt,
+    ...otherProperties
+  }: Record<string, unknown> = { ...feature.properties };
+  return { ...convertFeature(rowNumber, { properties: { ...otherProperties, desc } }), point };
 }

@@ -1,6 +1,8 @@
 import { kml } from '@tmcw/togeojson';
 import { XMLSerializer, type Document, type Element } from '@xmldom/xmldom';
 import { OperatorError } from '../../../common/operatorError.js';
+import { normalizeName } from '../columns.js';
+import { convertToPlainText } from '../htmlText.js';
 import { convertFeature } from './geoJson.js';
 import { createSkippedRow, type SourceRow } from './sourceRow.js';
 import { visitXmlElements } from './xmlElements.js';
@@ -42,13 +44,30 @@ function convertElement(rowNumber: number, element: Element, document: Document)
     );
   }
 
-  preserveDescriptionMarkup(element);
+  prepareDescription(element);
   return convertFeature(rowNumber, kml(document).features[0]);
 }
 
-/** togeojson would join the lines of a description whose HTML is neither escaped nor in CDATA. */
-function preserveDescriptionMarkup(placemark: Element): void {
+function prepareDescription(placemark: Element): void {
   const description = placemark.getElementsByTagName('description')[0];
-  if (!description?.getElementsByTagName('*').length) return;
-  description.textContent = new XMLSerializer().serializeToString(description);
+  if (!description) return;
+  if (isColumnListing(description, placemark)) {
+    description.parentNode?.removeChild(description);
+  } else if (description.getElementsByTagName('*').length > 0) {
+    // togeojson would join the lines of HTML that is neither escaped nor in CDATA.
+    description.textContent = new XMLSerializer().serializeToString(description);
+  }
+}
+
+/** Google My Maps repeats a layer's columns in each description, as "header: value" lines. */
+function isColumnListing(description: Element, placemark: Element): boolean {
+  const listing = [...placemark.getElementsByTagName('Data')]
+    .filter((data) => data.getAttribute('name') !== 'gx_media_links')
+    .map((data) => `${data.getAttribute('name')}: ${data.textContent}`)
+    .join('\n');
+  return listing !== '' && normalizeHtml(listing) === normalizeHtml(description.textContent ?? '');
+}
+
+function normalizeHtml(html: string): string {
+  return normalizeName(convertToPlainText(html));
 }
