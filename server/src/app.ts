@@ -14,6 +14,8 @@ const COMPRESSION_OPTIONS = { level: 3, threshold: 4000 };
 export function createApp(dependencies: Dependencies, routes: Route[] = apiRoutes): Express {
   const app = express();
   app.set('trust proxy', dependencies.config.TRUST_PROXY);
+  // No cache may store a JSON response, so hashing each one would gain nothing.
+  app.disable('etag');
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet());
   app.use(disableCaching);

@@ -1,3 +1,4 @@
+import { round, sumBy } from 'es-toolkit';
 import type { Database } from '../../db/database.js';
 import type { CaseCluster, CaseFilter, MapMarkers, MapQuery } from './discovery.schemas.js';
 import {
@@ -6,7 +7,10 @@ import {
   findOneCasePerCell,
   type OccupiedCell,
 } from './map.repository.js';
-import { chooseGrid, getCellBounds, isCellInside } from './mapGrid.js';
+import { chooseGrid, getCellBounds, isInnerCell } from './mapGrid.js';
+
+// About 10 cm. More digits would only lengthen the response.
+const COORDINATE_DECIMAL_COUNT = 6;
 
 /**
  * Returns a pin for each case if `bbox` holds at most `limit`. Otherwise returns a marker for each
@@ -20,10 +24,8 @@ export async function getMapMarkers(
   const cells = await findOccupiedCells(db, grid, filter);
   if (cells.length === 0) return { pins: [], clusters: [] };
 
-  const minCaseCount = cells
-    .filter((cell) => isCellInside(cell, grid.level, bbox))
-    .reduce((total, cell) => total + cell.caseCount, 0);
-  if (minCaseCount <= limit) {
+  const innerCells = cells.filter((cell) => isInnerCell(cell, grid));
+  if (sumBy(innerCells, (cell) => cell.caseCount) <= limit) {
     const pins = await findCasesInBox(db, bbox, filter, limit + 1);
     if (pins.length <= limit) return { pins, clusters: [] };
   }
@@ -45,7 +47,12 @@ export async function getCellMarkers(
 }
 
 function toCluster(cell: OccupiedCell, level: number): CaseCluster {
-  const { lat, lng, caseCount, category } = cell;
   const { west, south, east, north } = getCellBounds(cell, level);
-  return { lat, lng, caseCount, category, bbox: [west, south, east, north] };
+  return {
+    lat: round(cell.lat, COORDINATE_DECIMAL_COUNT),
+    lng: round(cell.lng, COORDINATE_DECIMAL_COUNT),
+    caseCount: cell.caseCount,
+    category: cell.category,
+    bbox: [west, south, east, north],
+  };
 }

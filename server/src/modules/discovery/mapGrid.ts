@@ -1,4 +1,5 @@
 // The grid of the map_cells table. The projection mirrors project_to_map and get_cell_index in SQL.
+import { range } from 'es-toolkit';
 import { splitAtAntimeridian } from '../../common/geo.js';
 import type { BoundingBox } from '../../common/schemas.js';
 
@@ -41,19 +42,16 @@ export function getCellBounds({ cellX, cellY }: CellIndex, level: number): Bound
   };
 }
 
-export function isCellInside(cell: CellIndex, level: number, bbox: BoundingBox): boolean {
-  const { west, south, east, north } = getCellBounds(cell, level);
-  return splitAtAntimeridian(bbox).some(
-    (part) => part.west <= west && east <= part.east && part.south <= south && north <= part.north,
-  );
+/** True for a cell off the border of the grid, which lies wholly inside the bounding box. */
+export function isInnerCell({ cellX, cellY }: CellIndex, grid: Grid): boolean {
+  const isInnerColumn = cellX !== grid.columns[0] && cellX !== grid.columns.at(-1);
+  return isInnerColumn && grid.minCellY < cellY && cellY < grid.maxCellY;
 }
 
 function createGrid(bbox: BoundingBox, level: number): Grid {
-  const columns = splitAtAntimeridian(bbox).flatMap(({ west, east }) => {
-    const minCellX = getCellIndex(toMapX(west), level);
-    const maxCellX = getCellIndex(toMapX(east), level);
-    return Array.from({ length: maxCellX - minCellX + 1 }, (_, offset) => minCellX + offset);
-  });
+  const columns = splitAtAntimeridian(bbox).flatMap(({ west, east }) =>
+    range(getCellIndex(toMapX(west), level), getCellIndex(toMapX(east), level) + 1),
+  );
   return {
     level,
     columns: [...new Set(columns)],
