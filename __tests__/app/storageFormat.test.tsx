@@ -73,7 +73,7 @@ describe('stored format 1', () => {
     expect(await screen.findByText('First Found')).toBeOnTheScreen();
   });
 
-  it('sends the unconfirmed receipt', async () => {
+  it('sends the pending claim', async () => {
     const device = createDevice();
     device.setConditions({ subscriptionExpiresAt: RECORDS['user/session'].user.premiumExpiresAt });
 

@@ -86,6 +86,7 @@ export const RECORDS = {
     isExpired: false,
     signedInAtMs: 1_793_480_400_000,
     celebratedCodes: ['first_found'],
+    isClaimPending: true,
   },
   'user/achievements': [
     {
@@ -158,7 +159,6 @@ export const RECORDS = {
     comments: { 'case-1': { id: 'comment-1', text: 'Bring a flashlight.' } },
     pickerRoute: null,
   },
-  'user/has-unconfirmed-receipt': true,
 };
 
 export function writeRecords(storage: KeyValueStorage, overrides: Record<string, unknown> = {}) {

@@ -17,7 +17,7 @@ it.each([
   ['an early lapse', { isPremium: true, premiumExpiresAt: FUTURE }, PAST, true],
   ['an unchanged plan', { isPremium: true, premiumExpiresAt: FUTURE }, FUTURE, false],
   ['a recorded lapse', { isPremium: false, premiumExpiresAt: PAST }, PAST, false],
-  ["another account's plan", { isPremium: false, premiumExpiresAt: null }, FUTURE, false],
+  ['a user who never had a plan', { isPremium: false, premiumExpiresAt: null }, FUTURE, false],
 ])(
   'hasSubscriptionChanged for %s (%j, store expiry %s) is %s',
   (_description, user, expiresAt, expected) => {

@@ -15,6 +15,12 @@ export interface Subscription {
   expiresAt: string;
 }
 
+export interface ReceiptRequest {
+  receipt: string;
+  /** Only "claim" takes the subscription from another account. */
+  intent: 'claim' | 'refresh';
+}
+
 /** What a store adapter implements in the app. Each call rejects when the store fails. */
 export interface Billing {
   /** Empty when Premium is not on sale. */

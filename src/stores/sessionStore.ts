@@ -16,6 +16,8 @@ export interface SessionState {
   signedInAtMs: number;
   /** The achievements whose unlock this phone has shown. */
   celebratedCodes: string[];
+  /** The server has not answered the receipt of a purchase or a restore. */
+  isClaimPending: boolean;
 }
 
 /** Returns undefined while nobody is signed in or the token has expired. */
@@ -38,6 +40,7 @@ const stateSchema: z.ZodType<SessionState> = z.object({
   isExpired: z.boolean().catch(false),
   signedInAtMs: z.number().catch(0),
   celebratedCodes: z.array(z.string()).catch([]),
+  isClaimPending: z.boolean().catch(false),
 });
 
 export function createSessionStore(storage: KeyValueStorage): StoreApi<SessionState> {

@@ -6,10 +6,7 @@ import type { Plan, Subscription } from '@/models/premium';
 
 const MONTHS_PER_YEAR = 12;
 
-/**
- * Whether the store reports a renewal or a lapse that the server has not recorded. False for a
- * user who never had a plan: sending the receipt would take the plan from another account.
- */
+/** Whether the store may be reporting a renewal or a lapse of the user's plan. */
 export function hasSubscriptionChanged(user: User, { expiresAt }: Subscription): boolean {
   if (user.premiumExpiresAt === null) return false;
   return isFuture(expiresAt) ? isAfter(expiresAt, user.premiumExpiresAt) : user.isPremium;

@@ -11,8 +11,8 @@ const { api, db, databaseUrl, dependencies } = await setUpTestServer();
 const ACTIVE_RECEIPT = 'fake:store-1:2099-01-01T00:00:00.000Z';
 const LAPSED_RECEIPT = 'fake:store-1:2020-01-01T00:00:00.000Z';
 
-function postReceipt(user, receipt) {
-  return api.post('/premium/receipts').set(user.headers).send({ receipt });
+function postReceipt(user, receipt, intent = 'claim') {
+  return api.post('/premium/receipts').set(user.headers).send({ receipt, intent });
 }
 
 async function getIsPremium(user) {
@@ -32,11 +32,11 @@ describe('POST /premium/receipts', () => {
     });
   });
 
-  it('ends Premium when the subscription has lapsed', async () => {
+  it('ends Premium on a refresh of a lapsed subscription', async () => {
     const user = await createTestUser(db);
     await postReceipt(user, ACTIVE_RECEIPT);
 
-    const response = await postReceipt(user, LAPSED_RECEIPT);
+    const response = await postReceipt(user, LAPSED_RECEIPT, 'refresh');
 
     expect(response.body.isPremium).toBe(false);
   });
@@ -60,6 +60,22 @@ describe('POST /premium/receipts', () => {
     expect([await getIsPremium(buyer), await getIsPremium(restorer)]).toEqual([false, true]);
   });
 
+  it("leaves another account's subscription unchanged on a refresh", async () => {
+    const buyer = await createTestUser(db);
+    const guest = await createTestUser(db);
+    await postReceipt(buyer, ACTIVE_RECEIPT);
+
+    await postReceipt(guest, ACTIVE_RECEIPT, 'refresh');
+
+    expect([await getIsPremium(buyer), await getIsPremium(guest)]).toEqual([true, false]);
+  });
+
+  it('gives no Premium on a refresh of a subscription that nobody holds', async () => {
+    const response = await postReceipt(await createTestUser(db), ACTIVE_RECEIPT, 'refresh');
+
+    expect(response.body.isPremium).toBe(false);
+  });
+
   it.each(['premium', 'fake:store-1:tomorrow'])(
     'returns 422 for the receipt %j',
     async (receipt) => {
@@ -78,7 +94,7 @@ describe('POST /premium/receipts', () => {
     const response = await production.api
       .post('/premium/receipts')
       .set(user.headers)
-      .send({ receipt: ACTIVE_RECEIPT });
+      .send({ receipt: ACTIVE_RECEIPT, intent: 'claim' });
 
     expect(response.body).toMatchObject({ status: 422, code: 'invalid_receipt' });
   });

@@ -166,7 +166,7 @@ describe('two instances on one database', () => {
     const receipt = 'fake:store-1:2099-01-01T00:00:00Z';
 
     await countOutcomes(8, (api, index) =>
-      api.post('/premium/receipts').set(users[index].headers).send({ receipt }),
+      api.post('/premium/receipts').set(users[index].headers).send({ receipt, intent: 'claim' }),
     );
 
     expect(await countRows(db.selectFrom('users').where('premiumExpiresAt', 'is not', null))).toBe(

@@ -43,7 +43,7 @@ describe('runWithUserLock', () => {
 });
 
 it.each([
-  ['/premium/receipts', { receipt: 'fake:store-1:2099-01-01T00:00:00Z' }],
+  ['/premium/receipts', { receipt: 'fake:store-1:2099-01-01T00:00:00Z', intent: 'claim' }],
   ['/saves', { caseId: ID }],
   [`/moderation/cases/${ID}/unpublish`, {}],
   [`/moderation/comments/${ID}/hide`, {}],

@@ -3,9 +3,9 @@ import { useState } from 'react';
 
 import { QUERY_KEYS } from '@/constants/queryKeys';
 import type { Plan, Subscription } from '@/models/premium';
-import { redeemSubscription } from '@/runtime/subscriptionMirror';
+import { claimSubscription } from '@/runtime/subscriptionMirror';
 
-import { useRequireSignIn } from '../account/useSession';
+import { useRequireSignIn, useSessionGuard } from '../account/useSession';
 import { useRuntime } from '../common/useRuntime';
 
 /** Why a purchase or a restore ended without Premium. */
@@ -19,7 +19,10 @@ interface Checkout {
   restorePurchase: () => void;
 }
 
-type StoreCall = () => Promise<Subscription | null>;
+interface StoreRequest {
+  callStore: () => Promise<Subscription | null>;
+  emptyResultFailure: CheckoutFailure;
+}
 
 export function usePlans(): UseQueryResult<Plan[]> {
   const { billing } = useRuntime();
@@ -34,45 +37,49 @@ export function useCheckout(onPremium: () => void): Checkout {
   const runtime = useRuntime();
   const { billing, stores } = runtime;
   const requireSignIn = useRequireSignIn();
+  const assertSameSession = useSessionGuard();
   const [failure, setFailure] = useState<CheckoutFailure>();
 
   // Two mutations, so that Retry sends the receipt again and never repeats the purchase.
+  const claim = useMutation({
+    mutationFn: (subscription: Subscription) => claimSubscription(runtime, subscription),
+    onError: () => setFailure('unconfirmed'),
+  });
   const storeRequest = useMutation({
-    mutationFn: (callStore: StoreCall) => callStore(),
+    mutationFn: ({ callStore }: StoreRequest) => callStore().finally(assertSameSession),
+    // Unlike a callback of `mutate`, this also runs when the paywall closes during the purchase.
+    onSuccess: (subscription, { emptyResultFailure }) => {
+      if (!subscription) return setFailure(emptyResultFailure);
+      claim.mutate(subscription, {
+        onSuccess: (user) => (user.isPremium ? onPremium() : setFailure('lapsed')),
+      });
+    },
     onError: () => setFailure('store_failed'),
     meta: { errorToast: 'none' },
   });
-  const redemption = useMutation({
-    mutationFn: (subscription: Subscription) => redeemSubscription(runtime, subscription),
-    onError: () => setFailure('unconfirmed'),
-  });
 
-  const isPending = storeRequest.isPending || redemption.isPending;
+  const isPending = storeRequest.isPending || claim.isPending;
 
-  function confirmSubscription(subscription: Subscription): void {
-    redemption.mutate(subscription, {
-      onSuccess: (user) => (user.isPremium ? onPremium() : setFailure('lapsed')),
-    });
-  }
-
-  function startCheckout(callStore: StoreCall, emptyResultFailure: CheckoutFailure): void {
+  function startCheckout(request: StoreRequest): void {
     if (isPending) return;
     if (!stores.connectivity.getState().isConnected) return setFailure('offline');
     setFailure(undefined);
     requireSignIn(() => {
       // The account that the user has just signed in to may have a plan already.
       if (stores.session.getState().user?.isPremium) return onPremium();
-      storeRequest.mutate(callStore, {
-        onSuccess: (subscription) =>
-          subscription ? confirmSubscription(subscription) : setFailure(emptyResultFailure),
-      });
+      storeRequest.mutate(request);
     });
   }
 
   return {
     failure,
     isPending,
-    purchasePlan: (planId) => startCheckout(() => billing.purchase(planId), 'canceled'),
-    restorePurchase: () => startCheckout(() => billing.restore(), 'nothing_to_restore'),
+    purchasePlan: (planId) =>
+      startCheckout({ callStore: () => billing.purchase(planId), emptyResultFailure: 'canceled' }),
+    restorePurchase: () =>
+      startCheckout({
+        callStore: () => billing.restore(),
+        emptyResultFailure: 'nothing_to_restore',
+      }),
   };
 }

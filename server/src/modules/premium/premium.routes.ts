@@ -6,12 +6,12 @@ import { redeemReceipt } from './premium.service.js';
 export const premiumRoutes = [
   defineRoute({
     operationId: 'redeemReceipt',
-    summary: 'Apply the receipt of a purchase or a restore to the signed-in user',
+    summary: 'Apply a store receipt to the signed-in user',
     method: 'post',
     path: '/premium/receipts',
     access: 'user',
     body: receiptRequestSchema,
     response: userSchema,
-    handler: ({ user, body }, dependencies) => redeemReceipt(dependencies, user.id, body.receipt),
+    handler: ({ user, body }, dependencies) => redeemReceipt(dependencies, user.id, body),
   }),
 ];

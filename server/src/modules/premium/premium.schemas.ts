@@ -5,4 +5,11 @@ const MAX_RECEIPT_LENGTH = 50_000;
 
 export const receiptRequestSchema = z.object({
   receipt: createTextSchema(1, MAX_RECEIPT_LENGTH).describe('As the store issued it.'),
+  intent: z
+    .enum(['claim', 'refresh'])
+    .describe(
+      '`claim`, for a purchase or a restore, takes the subscription from any other account. `refresh`, for a renewal or a lapse, changes it only if the user holds it.',
+    ),
 });
+
+export type ReceiptRequest = z.output<typeof receiptRequestSchema>;

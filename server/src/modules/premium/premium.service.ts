@@ -11,28 +11,30 @@ import {
   recalculatePremiumExpiry,
   upsertSubscription,
 } from './premium.repository.js';
+import type { ReceiptRequest } from './premium.schemas.js';
 
 export function assertPremium(user: User): void {
   if (!user.isPremium) throw new ApiError('premium_required', 'This route requires Premium');
 }
 
-/** Gives the receipt's subscription to the user, and takes it from any other account. */
 export async function redeemReceipt(
   { db, receiptVerifier }: Dependencies,
   userId: string,
-  receipt: string,
+  { receipt, intent }: ReceiptRequest,
 ): Promise<User> {
   const subscription = await receiptVerifier.verifyReceipt(receipt);
   if (!subscription) throw new ApiError('invalid_receipt', 'receipt is not from a connected store');
 
   return db.transaction().execute(async (transaction) => {
-    const holderId = (await lockSubscription(transaction, subscription.id)) ?? userId;
-    const lockedIds = await lockUsers(transaction, [userId, holderId]);
+    const holderId = await lockSubscription(transaction, subscription.id);
+    const lockedIds = await lockUsers(transaction, [userId, holderId ?? userId]);
     if (!lockedIds.includes(userId)) throw createAccountDeletedError();
-    await upsertSubscription(transaction, userId, subscription);
 
-    const previousHolderId = lockedIds.find((id) => id !== userId);
-    if (previousHolderId) await recalculatePremiumExpiry(transaction, previousHolderId);
+    if (intent === 'claim' || holderId === userId) {
+      await upsertSubscription(transaction, userId, subscription);
+      const previousHolderId = lockedIds.find((id) => id !== userId);
+      if (previousHolderId) await recalculatePremiumExpiry(transaction, previousHolderId);
+    }
     return recalculatePremiumExpiry(transaction, userId);
   });
 }
