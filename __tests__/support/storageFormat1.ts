@@ -87,6 +87,7 @@ export const RECORDS = {
     signedInAtMs: 1_793_480_400_000,
     celebratedCodes: ['first_found'],
     isClaimPending: true,
+    isDeletionPending: false,
   },
   'user/achievements': [
     {

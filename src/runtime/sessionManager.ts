@@ -20,6 +20,8 @@ export interface SessionManager {
   expireToken: (token: string) => void;
   /** Removes the token and all of the user's data from the phone. */
   endSession: () => Promise<void>;
+  /** Ends the session of a deleted account, and tells the user. */
+  completeDeletion: () => Promise<void>;
 }
 
 interface SessionManagerOptions {
@@ -50,6 +52,17 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     removeUserRecords(storage);
   }
 
+  async function endSession(): Promise<void> {
+    currentToken = null;
+    clearUserData();
+    await tokenStore.deleteToken();
+  }
+
+  async function completeDeletion(): Promise<void> {
+    await endSession();
+    stores.toast.getState().showToast({ message: 'Your account has been deleted.' });
+  }
+
   return {
     getToken: () => currentToken,
     startSession: ({ token, user }) => {
@@ -64,17 +77,15 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
       void queryClient.invalidateQueries({}, { cancelRefetch: false });
     },
     updateUser: (user) => {
-      if (isCurrentUser(user)) session.setState({ user });
+      if (isCurrentUser(user)) session.setState({ user, isDeletionPending: false });
     },
     expireToken: (token) => {
       if (token !== currentToken) return;
       currentToken = null;
-      session.setState({ isExpired: true });
+      if (session.getState().isDeletionPending) void completeDeletion();
+      else session.setState({ isExpired: true });
     },
-    endSession: async () => {
-      currentToken = null;
-      clearUserData();
-      await tokenStore.deleteToken();
-    },
+    endSession,
+    completeDeletion,
   };
 }

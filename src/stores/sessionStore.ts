@@ -18,6 +18,8 @@ export interface SessionState {
   celebratedCodes: string[];
   /** The server has not answered the receipt of a purchase or a restore. */
   isClaimPending: boolean;
+  /** The server has not answered DELETE /me, so a rejected token means that it succeeded. */
+  isDeletionPending: boolean;
 }
 
 /** Returns undefined while nobody is signed in or the token has expired. */
@@ -41,6 +43,7 @@ const stateSchema: z.ZodType<SessionState> = z.object({
   signedInAtMs: z.number().catch(0),
   celebratedCodes: z.array(z.string()).catch([]),
   isClaimPending: z.boolean().catch(false),
+  isDeletionPending: z.boolean().catch(false),
 });
 
 export function createSessionStore(storage: KeyValueStorage): StoreApi<SessionState> {

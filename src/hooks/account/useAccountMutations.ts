@@ -3,6 +3,7 @@ import { noop, useMutation, type UseMutationResult } from '@tanstack/react-query
 import type { SignInResult, User } from '@/models/account';
 import {
   deleteAccount,
+  getCurrentUser,
   requestSignInCode,
   revokeSession,
   updateDisplayName,
@@ -10,6 +11,7 @@ import {
 } from '@/services/api/account';
 
 import { useRuntime } from '../common/useRuntime';
+import { useSessionGuard } from './useSession';
 
 export function useRequestSignInCode(): UseMutationResult<void, Error, string> {
   const { api } = useRuntime();
@@ -46,11 +48,14 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const { api, sessionManager, stores } = useRuntime();
+  const assertSameSession = useSessionGuard();
   return useMutation({
-    mutationFn: () => deleteAccount(api),
-    onSuccess: async () => {
-      await sessionManager.endSession();
-      stores.toast.getState().showToast({ message: 'Your account has been deleted.' });
+    mutationFn: async () => {
+      // Without this check, a token that had already expired would read as a completed deletion.
+      await getCurrentUser(api).finally(assertSameSession);
+      stores.session.setState({ isDeletionPending: true });
+      await deleteAccount(api).finally(assertSameSession);
     },
+    onSuccess: sessionManager.completeDeletion,
   });
 }

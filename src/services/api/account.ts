@@ -18,7 +18,7 @@ export function revokeSession(api: ApiClient): Promise<void> {
   return api.send((client) => client.POST('/auth/sign-out'));
 }
 
-export function getCurrentUser(api: ApiClient, signal: AbortSignal): Promise<User> {
+export function getCurrentUser(api: ApiClient, signal?: AbortSignal): Promise<User> {
   return api.send((client) => client.GET('/me'), { signal });
 }
 
