@@ -8,7 +8,7 @@ import { expoLocation } from '@/services/location/expoLocation';
 import { createDeviceNetwork } from '@/services/network/deviceNetwork';
 import { documentPhotoFiles } from '@/services/photos/documentPhotoFiles';
 import { prefetchImages } from '@/services/prefetchImages';
-import { shareFile } from '@/services/shareFile';
+import { deleteSharedFiles, shareFile } from '@/services/sharedFiles';
 import { secureTokenStore } from '@/services/storage/secureTokenStore';
 
 export function createPhoneDependencies(apiUrl: string): AppDependencies {
@@ -18,6 +18,7 @@ export function createPhoneDependencies(apiUrl: string): AppDependencies {
     tileStore: createMapboxTileStore(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
     prefetchImages,
     shareFile,
+    deleteSharedFiles,
     storage: createMMKV(),
     tokenStore: secureTokenStore,
     location: expoLocation,

@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
+import { Paths } from 'expo-file-system';
+import { type ImagePickerResult, launchImageLibraryAsync } from 'expo-image-picker';
 
 import type { Position } from '@/models/geo';
 import { getCaseLink } from '@/utils/links';
@@ -19,6 +21,7 @@ import {
   TEST_POINT,
 } from '../support';
 import { fillSubmission } from '../support/communityActions';
+import { createPickerResult, mockPhotoConversion } from '../support/testPhotos';
 import { startSession, startSignedInRuntime } from '../support/testRuntime';
 
 setUpApp();
@@ -63,6 +66,31 @@ describe('after sign-out', () => {
     );
 
     expect(device.dependencies.storage.getAllKeys()).toEqual(['preferences']);
+  });
+
+  it('deletes the shared files', async () => {
+    const { device, runtime } = await startSignedInRuntime();
+
+    await runtime.sessionManager.endSession();
+
+    expect(device.dependencies.deleteSharedFiles).toHaveBeenCalledTimes(1);
+  });
+
+  it('leaves no photo that arrived after its form had closed', async () => {
+    mockPhotoConversion();
+    let resolvePicker: (result: ImagePickerResult) => void;
+    jest
+      .mocked(launchImageLibraryAsync)
+      .mockReturnValueOnce(new Promise((resolve) => (resolvePicker = resolve)));
+    await renderApp({ user: await server.createUser() });
+    await pressButton('Submit a case');
+    await pressButton('Choose photos');
+    await pressButton('Close');
+    await act(async () => resolvePicker(createPickerResult(1)));
+
+    await signOut();
+
+    expect(Paths.document.list()).toHaveLength(0);
   });
 
   it('offers no Retry for a request that fails late', async () => {

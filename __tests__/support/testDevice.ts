@@ -65,6 +65,7 @@ export function createTestDevice(initialConditions: Partial<TestConditions> = {}
       tileStore: createSimulatedTileStore(conditions, 0),
       prefetchImages: jest.fn().mockResolvedValue(true),
       shareFile: jest.fn<Promise<void>, [SharedFile]>(),
+      deleteSharedFiles: jest.fn(),
       tokenStore: createMemoryTokenStore(),
       location,
       network,

@@ -7,7 +7,7 @@ import type { ImagePickerSuccessResult } from 'expo-image-picker';
 const IMAGE_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAAAQAAAADCAIAAAA7ljmRAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAADElEQVQImWNgIAoAAAAnAAGfWjwcAAAAAElFTkSuQmCC';
 
-async function saveTestImage() {
+function createCachedImage() {
   const file = new File(Paths.cache, `${randomUUID()}.jpg`);
   file.write(IMAGE_BASE64, { encoding: 'base64' });
   return { uri: file.uri };
@@ -15,7 +15,7 @@ async function saveTestImage() {
 
 /** Stands in for the native conversion, with a file that the server can decode. */
 export function mockPhotoConversion() {
-  const image = { saveAsync: jest.fn(saveTestImage), release: jest.fn() };
+  const image = { saveAsync: jest.fn(async () => createCachedImage()), release: jest.fn() };
   const context = { resize: jest.fn(), renderAsync: async () => image, release: jest.fn() };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
   return { resize: context.resize, saveAsync: image.saveAsync };
@@ -27,6 +27,6 @@ export function createPickerResult(
 ): ImagePickerSuccessResult {
   return {
     canceled: false,
-    assets: Array(photoCount).fill({ uri: 'file:///photo.heic', ...size }),
+    assets: Array.from({ length: photoCount }, () => ({ ...createCachedImage(), ...size })),
   };
 }

@@ -28,6 +28,7 @@ export function createBrowserPhotoFiles(): PhotoFiles {
     },
     getFileUri,
     readFile: async (fileName) => (await fetch(getFileUri(fileName))).blob(),
+    deleteTemporaryFile: () => {},
     deleteFile: (fileName) => {
       void caches.open(CACHE_NAME).then((cache) => cache.delete(`/${fileName}`));
     },

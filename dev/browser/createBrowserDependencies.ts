@@ -44,6 +44,7 @@ export function createBrowserDependencies(): AppDependencies {
     tileStore: createSimulatedTileStore(previewConditions, TILE_STEP_DURATION_MS),
     prefetchImages,
     shareFile: saveFile,
+    deleteSharedFiles: () => {},
     storage: browserStorage,
     tokenStore: browserTokenStore,
     location: createSimulatedLocation(previewConditions),

@@ -40,6 +40,8 @@ export interface PhotoFiles {
   getFileUri: (fileName: string) => string;
   readFile: (fileName: string) => Promise<Blob>;
   deleteFile: (fileName: string) => void;
+  /** Ignores a file that does not exist. */
+  deleteTemporaryFile: (uri: string) => void;
 }
 
 /** Map tiles for offline use, grouped by download. */
@@ -68,6 +70,7 @@ export interface AppDependencies {
   /** Stores images in the disk cache. It never settles for an empty `urls`. */
   prefetchImages: (urls: string[]) => Promise<boolean>;
   shareFile: (file: SharedFile) => Promise<void>;
+  deleteSharedFiles: () => void;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
   location: LocationProvider;

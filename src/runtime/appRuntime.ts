@@ -72,8 +72,11 @@ export function createAppRuntime(dependencies: AppDependencies): AppRuntime {
     // A changed case can be in any list, trip or other download.
     onRefreshed: () => void queryClient.invalidateQueries({}, { cancelRefetch: false }),
   });
-  // A trip's download holds its name and route.
-  stores.sessionEnd.subscribe(() => void downloadManager.deleteTripDownloads());
+  // A trip's download and a shared GPX file hold the user's routes and saved cases.
+  stores.sessionEnd.subscribe(() => {
+    void downloadManager.deleteTripDownloads();
+    dependencies.deleteSharedFiles();
+  });
 
   return {
     ...dependencies,

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit/array';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand';
 
@@ -62,15 +63,21 @@ function getPhotoFileNames({ caseForms }: DraftState): string[] {
     .flatMap((photo) => ('fileName' in photo ? [photo.fileName] : []));
 }
 
+/** Deletes those of `fileNames` that no draft refers to. */
+export function deleteUnusedPhotos(
+  state: DraftState,
+  photoFiles: PhotoFiles,
+  fileNames: string[],
+): void {
+  difference(fileNames, getPhotoFileNames(state)).forEach(photoFiles.deleteFile);
+}
+
 /** Deletes each photo file as soon as no draft refers to it, sign-out included. */
 export function subscribeToPhotoRemovals(
   store: StoreApi<DraftState>,
   photoFiles: PhotoFiles,
 ): void {
-  store.subscribe((state, previousState) => {
-    const keptFileNames = getPhotoFileNames(state);
-    for (const fileName of getPhotoFileNames(previousState)) {
-      if (!keptFileNames.includes(fileName)) photoFiles.deleteFile(fileName);
-    }
-  });
+  store.subscribe((state, previousState) =>
+    deleteUnusedPhotos(state, photoFiles, getPhotoFileNames(previousState)),
+  );
 }

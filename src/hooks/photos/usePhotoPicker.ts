@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { Linking } from 'react-native';
 
 import { CameraPermissionError, type PhotoSource, pickPhotos } from '@/services/photos/photoPicker';
+import { deleteUnusedPhotos } from '@/stores/draftStore';
 import type { Toast } from '@/stores/toastStore';
 
 import { useRuntime, useStores } from '../common/useRuntime';
@@ -35,7 +36,11 @@ export function usePhotoPicker(
   const { mutate, isPending } = useMutation({
     mutationFn: (source: PhotoSource) => pickPhotos(photoFiles, source, maxCount),
     onMutate: () => stores.drafts.setState({ pickerRoute: { name, params } }),
-    onSuccess: (fileNames) => fileNames.length > 0 && onPicked(fileNames),
+    onSuccess: (fileNames) => {
+      if (fileNames.length > 0) onPicked(fileNames);
+      // A form that has closed in the meantime adds nothing to its draft.
+      deleteUnusedPhotos(stores.drafts.getState(), photoFiles, fileNames);
+    },
     onError: (error) => showToast(getFailureToast(error)),
     onSettled: () => stores.drafts.setState({ pickerRoute: null }),
     meta: { errorToast: 'none' },

@@ -7,12 +7,14 @@ function getFile(fileName: string): File {
   return new File(Paths.document, fileName);
 }
 
+function deleteIfExists(file: File): void {
+  if (file.exists) file.delete();
+}
+
 export const documentPhotoFiles: PhotoFiles = {
   saveFile: (fileName, sourceUri) => new File(sourceUri).move(getFile(fileName)),
   getFileUri: (fileName) => getFile(fileName).uri,
   readFile: async (fileName) => getFile(fileName),
-  deleteFile: (fileName) => {
-    const file = getFile(fileName);
-    if (file.exists) file.delete();
-  },
+  deleteFile: (fileName) => deleteIfExists(getFile(fileName)),
+  deleteTemporaryFile: (uri) => deleteIfExists(new File(uri)),
 };

@@ -52,6 +52,12 @@ async function convertToJpeg({
   return jpeg.uri;
 }
 
+async function saveJpeg(photoFiles: PhotoFiles, jpegUri: string): Promise<string> {
+  const fileName = `${randomUUID()}.jpg`;
+  await photoFiles.saveFile(fileName, jpegUri);
+  return fileName;
+}
+
 /** Saves at most `maxCount` chosen photos as JPEGs, and resolves with their file names. */
 export async function pickPhotos(
   photoFiles: PhotoFiles,
@@ -59,15 +65,13 @@ export async function pickPhotos(
   maxCount: number,
 ): Promise<string[]> {
   const assets = (await pickAssets(source, maxCount)) ?? [];
-  const jpegUris = [];
-  // Older Android pickers ignore selectionLimit. One decoded photo at a time bounds the memory.
-  for (const asset of assets.slice(0, maxCount)) jpegUris.push(await convertToJpeg(asset));
-
-  return Promise.all(
-    jpegUris.map(async (jpegUri) => {
-      const fileName = `${randomUUID()}.jpg`;
-      await photoFiles.saveFile(fileName, jpegUri);
-      return fileName;
-    }),
-  );
+  const jpegUris: string[] = [];
+  try {
+    // Older Android pickers ignore selectionLimit. One decoded photo at a time bounds the memory.
+    for (const asset of assets.slice(0, maxCount)) jpegUris.push(await convertToJpeg(asset));
+    return await Promise.all(jpegUris.map((jpegUri) => saveJpeg(photoFiles, jpegUri)));
+  } finally {
+    // Each asset is the picker's copy in the cache directory, with the photo's GPS tags.
+    [...assets.map(({ uri }) => uri), ...jpegUris].forEach(photoFiles.deleteTemporaryFile);
+  }
 }
