@@ -1,4 +1,4 @@
-import { cleanupAsync, configure, render, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { createMapboxView } from '@/components/mapView/createMapboxView';
@@ -9,8 +9,6 @@ import { createTestRuntime, startSession } from './testRuntime';
 import { server, setUpServer, type TestUser } from './testServer';
 import { mockSystem } from './testSystem';
 import { clearTrackedTimers, trackTimers } from './testTimers';
-
-const FIND_TIMEOUT_MS = 15_000;
 
 interface LaunchOptions {
   /** The deep link that launches the app. */
@@ -52,7 +50,6 @@ function createDependencies(device: TestDevice, mapboxToken = 'pk.test'): AppDep
 export function setUpApp() {
   setUpServer();
   trackTimers();
-  configure({ asyncUtilTimeout: FIND_TIMEOUT_MS });
   // Real responses arrive at any moment, not only inside act(), so React schedules its own updates.
   beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
   afterEach(terminateApp);

@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import createClient from 'openapi-fetch';
 
 import type { components, paths } from '@/models/apiSchema';
@@ -8,6 +9,8 @@ import { DEFAULT_CONDITIONS, POSITION_PRESETS } from '../../dev/simulation/devic
 import { getWorkerServer, type WorkerServer } from './workerServer';
 
 const METERS_PER_DEGREE_OF_LATITUDE = 111_195.08;
+/** The limit of `waitFor` and `findBy` queries, which wait for real responses. */
+const WAIT_TIMEOUT_MS = 15_000;
 
 /** Where a test device, case and place are by default: Point Pleasant, WV. */
 export const TEST_POINT = DEFAULT_CONDITIONS.position;
@@ -61,6 +64,7 @@ export const server = {
 
 /** Gives each test of the calling file the real server with an empty database. */
 export function setUpServer() {
+  configure({ asyncUtilTimeout: WAIT_TIMEOUT_MS });
   beforeAll(async () => {
     workerServer = await getWorkerServer();
   });

@@ -3,6 +3,7 @@ import createClient, { type Client } from 'openapi-fetch';
 import type { Page, Problem } from '@/models/api';
 import type { paths } from '@/models/apiSchema';
 import type { Network } from '@/models/dependencies';
+import { applyTimeout } from '@/utils/timeout';
 
 import { ApiError, NetworkError } from './errors';
 
@@ -34,10 +35,13 @@ interface ApiClientOptions {
   onReachabilityChange: (isReachable: boolean) => void;
 }
 
-/** False for a reply from a captive portal or a proxy. */
-function isApiResponse({ ok, status, headers }: Response): boolean {
+/** False for a reply from a captive portal or a proxy, and for a truncated body. */
+function isApiReply({ data, error, response: { ok, status, headers } }: Reply<unknown>): boolean {
+  if (status === 204) return true;
   const expectedType = ok ? 'application/json' : 'application/problem+json';
-  return status === 204 || (headers.get('Content-Type') ?? '').startsWith(expectedType);
+  // When the connection drops after the headers, Android's fetch resolves with what has arrived.
+  const isBodyParsed = typeof (data ?? error) === 'object';
+  return isBodyParsed && (headers.get('Content-Type') ?? '').startsWith(expectedType);
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
@@ -48,26 +52,25 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     token: string | null,
     { signal: callerSignal, timeoutMs = REQUEST_TIMEOUT_MS }: RequestOptions,
   ): Promise<Reply<Data>> {
-    const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), timeoutMs);
-    const signal = callerSignal ? AbortSignal.any([callerSignal, timeout.signal]) : timeout.signal;
+    const failure = new AbortController();
+    const signal = callerSignal ? AbortSignal.any([callerSignal, failure.signal]) : failure.signal;
     const client = createClient<paths>({
       baseUrl,
       headers: token === null ? {} : { Authorization: `Bearer ${token}` },
       fetch: (request) => fetch(request, { signal }),
     });
     try {
-      const reply = await call(client);
-      if (!isApiResponse(reply.response)) {
-        throw new Error(`Status ${reply.response.status} has an unexpected Content-Type`);
+      // On Android an abort alone can leave the read of the body pending forever.
+      const reply = await applyTimeout(call(client), timeoutMs);
+      if (!isApiReply(reply)) {
+        throw new Error(`Status ${reply.response.status} has an unexpected Content-Type or body`);
       }
       onReachabilityChange(true);
       return reply;
     } catch (cause) {
+      failure.abort();
       if (!callerSignal?.aborted) onReachabilityChange(false);
       throw new NetworkError(`No API response from ${baseUrl}`, { cause });
-    } finally {
-      clearTimeout(timer);
     }
   }
 
