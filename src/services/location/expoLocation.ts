@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import type { LocationProvider } from '@/models/dependencies';
 import type { LocationPermission, Position } from '@/models/geo';
@@ -27,6 +28,12 @@ function toPosition({ coords, timestamp }: Location.LocationObject): Position {
   };
 }
 
+async function getCurrentPosition(): Promise<Position> {
+  const position = toPosition(await Location.getCurrentPositionAsync(POSITION_OPTIONS));
+  // Android limits the age to 2 s, but may date the fix by the satellites' clock, not the phone's.
+  return Platform.OS === 'android' ? { ...position, timestampMs: Date.now() } : position;
+}
+
 export const expoLocation: LocationProvider = {
   getPermission: async () => toPermission(await Location.getForegroundPermissionsAsync()),
   requestPermission: async () => toPermission(await Location.requestForegroundPermissionsAsync()),
@@ -34,6 +41,5 @@ export const expoLocation: LocationProvider = {
     const location = await Location.getLastKnownPositionAsync();
     return location && toPosition(location);
   },
-  getCurrentPosition: async () =>
-    toPosition(await Location.getCurrentPositionAsync(POSITION_OPTIONS)),
+  getCurrentPosition,
 };
