@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo, Appearance, Keyboard } from 'react-native';
 
 import {
@@ -10,6 +11,12 @@ import {
   server,
   setUpApp,
 } from '../support';
+import { downloadMapView } from '../support/downloads';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
 
 setUpApp();
 
@@ -69,4 +76,14 @@ it('applies the chosen appearance to native views', async () => {
   await pressRadio('Dark');
 
   expect(setColorScheme.mock.calls).toEqual([['unspecified'], ['dark']]);
+});
+
+it('holds one wake lock for the duration of a download', async () => {
+  await server.createCase();
+  await renderApp();
+
+  await downloadMapView();
+
+  await waitFor(() => expect(deactivateKeepAwake).toHaveBeenCalledTimes(1));
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
 });

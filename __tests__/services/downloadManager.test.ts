@@ -216,10 +216,12 @@ describe('refreshOutdatedDownloads', () => {
     expect(device.requests).toEqual(['POST /downloads/estimate']);
   });
 
-  it('refreshes an old download whose estimate is unchanged', async () => {
+  it.each([
+    ['is old', '2020-01-01T00:00:00.000Z'],
+    ['a wrong clock dated in the future', '2099-01-01T00:00:00.000Z'],
+  ])('refreshes a download with an unchanged estimate that %s', async (_description, updatedAt) => {
     await createTestDownload(runtime);
-    const downloads = [{ ...getDownloads()[0], updatedAt: '2020-01-01T00:00:00.000Z' }];
-    runtime.stores.downloads.setState({ downloads });
+    runtime.stores.downloads.setState({ downloads: [{ ...getDownloads()[0], updatedAt }] });
     await server.runSql(`UPDATE cases SET title = 'Mothman Museum'`);
 
     await runtime.downloadManager.refreshOutdatedDownloads();
@@ -235,6 +237,16 @@ describe('refreshOutdatedDownloads', () => {
     await runtime.downloadManager.refreshOutdatedDownloads();
 
     expect(getOfflineTitles()).toEqual([]);
+  });
+
+  it('clears hasTiles, also offline, when a restored backup lacks the tiles', async () => {
+    await createTestDownload(runtime);
+    device.dependencies.tileStore.hasTiles = async () => false;
+    device.setConditions({ network: 'offline' });
+
+    await Promise.allSettled([runtime.downloadManager.refreshOutdatedDownloads()]);
+
+    expect(getDownloads()).toMatchObject([{ hasTiles: false }]);
   });
 
   it('downloads no tiles', async () => {

@@ -88,6 +88,13 @@ it('deletes only the packs of the given download', async () => {
   expect(deletePack.mock.calls.flat()).toEqual(['first/0/light', 'first/0/dark']);
 });
 
+it('has tiles only for a download with packs', async () => {
+  setPackStatus(4, 4);
+  await downloadTiles('first');
+
+  expect(await Promise.all(['first', 'second'].map(tileStore.hasTiles))).toEqual([true, false]);
+});
+
 it('is null without an access token', () => {
   expect(createMapboxTileStore('')).toBeNull();
 });

@@ -30,6 +30,7 @@ export function createSimulatedTileStore(
         onProgress(completedStepCount / STEP_COUNT);
       }
     },
+    hasTiles: async () => true,
     deleteTiles: async (downloadId) => void downloadIds.delete(downloadId),
   };
 }

@@ -52,6 +52,7 @@ export interface TileStore {
     regions: TileRegion[],
     options: TransferOptions,
   ) => Promise<void>;
+  hasTiles: (downloadId: string) => Promise<boolean>;
   deleteTiles: (downloadId: string) => Promise<void>;
 }
 

@@ -1,14 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { noop } from '@tanstack/react-query';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { startSpeech } from '@/services/speech';
 
 import { useToast } from '../common/useToast';
-
-const KEEP_AWAKE_TAG = 'speech';
+import { useWakeLock } from '../common/useWakeLock';
 
 interface SpeechControls {
   isSpeaking: boolean;
@@ -20,9 +17,11 @@ interface SpeechControls {
 export function useSpeech(): SpeechControls {
   const { showToast } = useToast();
   const [text, setText] = useState<string>();
+  const isSpeaking = text !== undefined;
   const stopSpeaking = useCallback(() => setText(undefined), []);
 
   useFocusEffect(useCallback(() => stopSpeaking, [stopSpeaking]));
+  useWakeLock(isSpeaking);
 
   useEffect(() => {
     if (text === undefined) return;
@@ -36,14 +35,11 @@ export function useSpeech(): SpeechControls {
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'background') stopSpeaking();
     });
-    // Auto-lock would end the reading. It still works where the wake lock is refused.
-    activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(noop);
     return () => {
       stopSpeech();
       subscription.remove();
-      deactivateKeepAwake(KEEP_AWAKE_TAG).catch(noop);
     };
   }, [showToast, stopSpeaking, text]);
 
-  return { isSpeaking: text !== undefined, speakText: setText, stopSpeaking };
+  return { isSpeaking, speakText: setText, stopSpeaking };
 }

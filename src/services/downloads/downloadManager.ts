@@ -92,7 +92,8 @@ export function createDownloadManager(options: DownloadManagerOptions): Download
   async function refreshIfOutdated(downloadId: string): Promise<void> {
     const download = findDownload(downloadId);
     if (!download || hasJob(downloadId)) return;
-    const isRecent = Date.now() - Date.parse(download.updatedAt) < MAX_DOWNLOAD_AGE_MS;
+    // A wrong clock can have put `updatedAt` in the future.
+    const isRecent = Math.abs(Date.now() - Date.parse(download.updatedAt)) < MAX_DOWNLOAD_AGE_MS;
     await runJob(
       download,
       async (transfer) => {
@@ -107,6 +108,7 @@ export function createDownloadManager(options: DownloadManagerOptions): Download
   }
 
   async function refreshOutdatedDownloads(): Promise<void> {
+    await Promise.allSettled(store.getState().downloads.map(repository.verifyTiles));
     for (const { id } of store.getState().downloads) {
       try {
         await refreshIfOutdated(id);

@@ -12,6 +12,8 @@ export interface DownloadRepository {
   beginDownload: (downloadId: string) => void;
   /** Adds the download, or replaces the one with its id. */
   commitDownload: (download: Download, content: DownloadContent) => void;
+  /** Clears `hasTiles` if the tiles are gone. A phone's backup has the cases but not the tiles. */
+  verifyTiles: (download: Download) => Promise<void>;
   /** Removes a committed or an unfinished download. */
   removeDownload: (downloadId: string) => Promise<void>;
 }
@@ -38,6 +40,13 @@ export function createDownloadRepository(
     }));
   }
 
+  async function verifyTiles({ id, hasTiles }: Download): Promise<void> {
+    if (!hasTiles || (await tileStore?.hasTiles(id))) return;
+    store.setState(({ downloads }) => ({
+      downloads: downloads.map((item) => (item.id === id ? { ...item, hasTiles: false } : item)),
+    }));
+  }
+
   async function removeDownload(downloadId: string): Promise<void> {
     markUncommitted(downloadId);
     downloadStorage.removeContent(downloadId);
@@ -45,5 +54,5 @@ export function createDownloadRepository(
     store.setState((state) => ({ uncommittedIds: without(state.uncommittedIds, downloadId) }));
   }
 
-  return { beginDownload: markUncommitted, commitDownload, removeDownload };
+  return { beginDownload: markUncommitted, commitDownload, verifyTiles, removeDownload };
 }

@@ -75,13 +75,20 @@ async function downloadTiles(
   }
 }
 
+async function listPackNames(downloadId: string): Promise<string[]> {
+  const packs = await offlineManager.getPacks();
+  return packs.map(({ name }) => name).filter((name) => name.startsWith(`${downloadId}/`));
+}
+
+async function hasTiles(downloadId: string): Promise<boolean> {
+  return (await listPackNames(downloadId)).length > 0;
+}
+
 /** Deleting a pack also cancels its download. */
 async function deleteTiles(downloadId: string): Promise<void> {
-  for (const { name } of await offlineManager.getPacks()) {
-    if (name.startsWith(`${downloadId}/`)) await offlineManager.deletePack(name);
-  }
+  for (const name of await listPackNames(downloadId)) await offlineManager.deletePack(name);
 }
 
 export function createMapboxTileStore(accessToken: string | undefined): TileStore | null {
-  return accessToken ? { downloadTiles, deleteTiles } : null;
+  return accessToken ? { downloadTiles, hasTiles, deleteTiles } : null;
 }
