@@ -39,6 +39,9 @@ export function explainDatabaseError(error: unknown, databaseUrl: string): unkno
 }
 
 function getSetupMessage(error: unknown, databaseUrl: string): string | undefined {
+  if ((error as NodeJS.ErrnoException).code === 'ERR_INVALID_URL') {
+    return 'DATABASE_URL is not a valid URL. Percent-encode any #, / or ? in its password.';
+  }
   const { host, port, user, database } = new pg.Client(databaseUrl);
   if (isDatabaseUnavailableError(error)) {
     return `Cannot reach PostgreSQL at ${host}:${port}. Start it, or set DATABASE_URL to a running server.`;

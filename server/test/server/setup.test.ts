@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, inject, it, onTestFinished } from 'vitest';
+import { cloneDatabase, dropDatabase } from '../../dev/databases.js';
 import { parseConfig } from '../../src/config.js';
 import { runWithDatabase } from '../../src/db/database.js';
-import { migrateDatabase } from '../../src/db/migrate.js';
+import { assertDatabaseMigrated, migrateDatabase } from '../../src/db/migrate.js';
 import { startDatabaseProxy } from '../support/databaseProxy.js';
 import { setUpTestServer } from '../support/setUp.js';
 
-const { databaseUrl } = await setUpTestServer();
+const { db, databaseUrl } = await setUpTestServer();
 
 const SETTINGS = {
   DATABASE_URL: 'postgres://localhost/lorepike',
@@ -63,6 +64,31 @@ describe('a database setup fault', () => {
     const url = changeUrl({ pathname: 'lorepike_absent' });
 
     await expect(migrateDatabase(url)).rejects.toThrow('Database "lorepike_absent" does not exist');
+  });
+
+  it('says to percent-encode a password with reserved characters', async () => {
+    await expect(migrateDatabase('postgres://lorepike:a#b@127.0.0.1/lorepike')).rejects.toThrow(
+      'Percent-encode',
+    );
+  });
+
+  it('names an encoding other than UTF8', async () => {
+    const name = `${new URL(databaseUrl).pathname.slice(1)}_ascii`;
+    const url = changeUrl({ pathname: name });
+    await sql`CREATE DATABASE ${sql.id(name)} TEMPLATE template0 ENCODING 'SQL_ASCII'`.execute(db);
+    onTestFinished(() => dropDatabase(url));
+
+    await expect(migrateDatabase(url)).rejects.toThrow('must be UTF8, received SQL_ASCII');
+  });
+
+  it('names a pending migration', async () => {
+    const url = await cloneDatabase(inject('templateDatabaseUrl'));
+    onTestFinished(() => dropDatabase(url));
+    await runWithDatabase(url, (clone) =>
+      sql`DELETE FROM migrations WHERE name = '0030_trips'`.execute(clone),
+    );
+
+    await expect(assertDatabaseMigrated(url)).rejects.toThrow('Pending migrations: 0030_trips.');
   });
 
   it.each([
