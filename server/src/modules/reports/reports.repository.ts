@@ -4,6 +4,15 @@ import type { Database } from '../../db/database.js';
 import type { CaseReports, CommentReports } from '../../db/tables.js';
 import type { CaseReport } from './reports.schemas.js';
 
+export async function hasCommentReport(
+  db: Database,
+  commentId: string,
+  reporterId: string,
+): Promise<boolean> {
+  const query = db.selectFrom('commentReports').where((eb) => eb.and({ commentId, reporterId }));
+  return (await countRows(query)) > 0;
+}
+
 /** Returns false if the reporter has reported the comment before. */
 export async function insertCommentReport(
   db: Database,
@@ -32,6 +41,13 @@ export async function clearCommentReports(db: Database, commentId: string): Prom
     .execute();
 }
 
+export async function hasCaseReport(
+  db: Database,
+  report: Insertable<CaseReports>,
+): Promise<boolean> {
+  return (await countRows(db.selectFrom('caseReports').where((eb) => eb.and(report)))) > 0;
+}
+
 /** A changed report replaces the open one under a new id, so that it is not closed unread. */
 export async function upsertCaseReport(
   db: Database,
@@ -43,10 +59,7 @@ export async function upsertCaseReport(
     .onConflict((conflict) =>
       conflict
         .columns(['caseId', 'reporterId'])
-        .doUpdateSet((eb) => ({ ...report, id: eb.ref('excluded.id') }))
-        .where((eb) =>
-          eb('caseReports.reason', '<>', report.reason).or('caseReports.note', '<>', report.note),
-        ),
+        .doUpdateSet((eb) => ({ ...report, id: eb.ref('excluded.id') })),
     )
     .execute();
 }

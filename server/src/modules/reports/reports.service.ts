@@ -6,11 +6,14 @@ import { lockComment } from '../comments/comments.service.js';
 import { runAsContributor } from '../users/userLock.js';
 import {
   countCommentReports,
+  hasCaseReport,
+  hasCommentReport,
   insertCommentReport,
   upsertCaseReport,
 } from './reports.repository.js';
 import type { NewCaseReport } from './reports.schemas.js';
 
+// A retry of a stored report is not counted.
 const REPORT_LIMIT = { name: 'reports', maxCount: 30, windowS: 3600 };
 const AUTO_HIDE_REPORT_COUNT = 3;
 
@@ -20,6 +23,8 @@ export async function reportComment(
   commentId: string,
   reason: string = '',
 ): Promise<void> {
+  if (await hasCommentReport(db, commentId, reporterId)) return;
+
   await rateLimiter.consume(REPORT_LIMIT, reporterId);
   await runAsContributor(db, reporterId, async (transaction) => {
     const comment = await lockComment(transaction, commentId);
@@ -43,9 +48,12 @@ export async function reportCase(
   caseId: string,
   { reason, note = '' }: NewCaseReport,
 ): Promise<void> {
+  const report = { caseId, reporterId, reason, note };
+  if (await hasCaseReport(db, report)) return;
+
   await rateLimiter.consume(REPORT_LIMIT, reporterId);
   await runAsContributor(db, reporterId, async (transaction) => {
     await getApprovedCase(transaction, caseId);
-    await upsertCaseReport(transaction, { caseId, reporterId, reason, note });
+    await upsertCaseReport(transaction, report);
   });
 }
