@@ -55,6 +55,15 @@ describe('GET /photos/:id', () => {
     expect(response.headers['cache-control']).toBe(expectedHeader);
   });
 
+  it('answers 304 to If-None-Match with its ETag', async () => {
+    const { photo } = await createCaseWithPhoto('approved');
+    const { etag } = (await api.get(photo.url)).headers;
+
+    const response = await api.get(photo.url).set('If-None-Match', etag);
+
+    expect(response.status).toBe(304);
+  });
+
   it.each([
     [true, 200],
     [false, 404],

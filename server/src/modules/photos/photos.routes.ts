@@ -20,6 +20,8 @@ function definePhotoFileRoute(
     handler: async ({ params, user, response }, dependencies) => {
       const { content, isPublic } = await readVisiblePhoto(dependencies, params.id, variant, user);
       if (isPublic) response.set('Cache-Control', PUBLIC_CACHE_CONTROL);
+      // A stored photo never changes, so its id identifies its content.
+      response.set('ETag', `"${params.id}"`);
       response.set('Cross-Origin-Resource-Policy', 'cross-origin').type('jpeg').send(content);
     },
   });
