@@ -1,19 +1,15 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { gzipSync } from 'node:zlib';
-import { afterAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { importRoadsCommand } from '../../src/cli/commands/importRoads.js';
 import { readRoadFile } from '../../src/modules/roads/roadFile.js';
 import { importRoads } from '../../src/modules/roads/roads.service.js';
 import { runCommand } from '../support/commands.js';
+import { createTemporaryPath, writeTestFile } from '../support/importFiles.js';
 import { ARCH_ROAD, buildRoad, SOUTHEAST, SOUTHWEST, toPoint } from '../support/roadFactories.js';
 import { setUpTestServer } from '../support/setUp.js';
 
 const { db, databaseUrl, dependencies } = await setUpTestServer();
-const directory = await mkdtemp(join(tmpdir(), 'lorepike-roads-'));
-afterAll(() => rm(directory, { recursive: true }));
 
 const ARCH_DISTANCE_M = 333_568;
 const DIRECT_ROAD = buildRoad([SOUTHWEST, SOUTHEAST]);
@@ -24,9 +20,7 @@ function formatFeature(tags = {}, geometry = LINE) {
 }
 
 async function readRoads(content, fileName = 'roads.geojsonseq') {
-  const filePath = join(directory, fileName);
-  await writeFile(filePath, content);
-  return Readable.from(readRoadFile(filePath)).toArray();
+  return Readable.from(readRoadFile(await writeTestFile(fileName, content))).toArray();
 }
 
 async function getRoadDistanceM() {
@@ -39,6 +33,7 @@ describe('readRoadFile', () => {
     ['record separators', `\u001e${formatFeature()}\n`, 'roads.geojsonseq'],
     ['a byte-order mark, CRLF and a blank line', `\ufeff${formatFeature()}\r\n\r\n`, 'roads.jsonl'],
     ['gzip compression', gzipSync(formatFeature()), 'roads.geojsonl.gz'],
+    ['an upper-case extension', gzipSync(formatFeature()), 'ROADS.GZ'],
   ])('reads a file with %s', async (_description, content, fileName) => {
     expect(await readRoads(content, fileName)).toEqual([
       { speedMph: 56, isOneWay: false, coordinates: [SOUTHWEST, SOUTHEAST] },
@@ -86,7 +81,7 @@ describe('readRoadFile', () => {
   });
 
   it.each(['missing.geojsonseq', 'missing.gz'])('rejects the missing file %s', async (fileName) => {
-    await expect(readRoadFile(join(directory, fileName)).next()).rejects.toThrow(
+    await expect(readRoadFile(await createTemporaryPath(fileName)).next()).rejects.toThrow(
       /Cannot read .*ENOENT/,
     );
   });
@@ -115,8 +110,7 @@ describe('importRoads', () => {
 
   it('keeps the previous network when the file fails after its first road', async () => {
     await importRoads(db, [ARCH_ROAD]);
-    const filePath = join(directory, 'broken.geojsonseq');
-    await writeFile(filePath, `${formatFeature()}\nbroken`);
+    const filePath = await writeTestFile('broken.geojsonseq', `${formatFeature()}\nbroken`);
 
     await expect(importRoads(db, readRoadFile(filePath))).rejects.toThrow('Line 2');
 
@@ -134,8 +128,7 @@ describe('importRoads', () => {
 
 describe('admin import-roads', () => {
   it('imports a file of more than one batch and prints the counts', async () => {
-    const filePath = join(directory, 'many.geojsonseq');
-    await writeFile(filePath, `${formatFeature()}\n`.repeat(2001));
+    const filePath = await writeTestFile('many.geojsonseq', `${formatFeature()}\n`.repeat(2001));
 
     const output = await runCommand(importRoadsCommand, databaseUrl, [filePath]);
 

@@ -98,8 +98,6 @@ function runWithTimeout<Result>(
     .setIsolationLevel('repeatable read')
     .execute(async (transaction) => {
       await sql`SET LOCAL statement_timeout = ${sql.lit(timeoutMs)}`.execute(transaction);
-      // PostGIS's high function costs can trigger JIT compilation, which outlasts the query.
-      await sql`SET LOCAL jit = off`.execute(transaction);
       return action(transaction);
     });
 }

@@ -62,7 +62,7 @@ export async function* readRoadFile(filePath: string): AsyncGenerator<Road> {
 
 async function* readLines(filePath: string): AsyncGenerator<string> {
   const fileStream = createReadStream(filePath);
-  const input = filePath.endsWith('.gz') ? fileStream.pipe(createGunzip()) : fileStream;
+  const input = /\.gz$/i.test(filePath) ? fileStream.pipe(createGunzip()) : fileStream;
   // pipe() does not forward errors.
   fileStream.on('error', (error) => input.destroy(error));
   try {
