@@ -2,7 +2,7 @@ import type { Request, Response } from 'express';
 import { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import { authorizeRequest, type Access, type UserFor } from './authentication.js';
-import { parseInput } from './validation.js';
+import { getJsonBody, parseInput } from './validation.js';
 
 /** What openapi.json says about a route. */
 export interface RouteContract<
@@ -76,7 +76,7 @@ export function defineRoute<Level extends Access, Params, Query, Body, Result = 
     const user = await authorizeRequest(dependencies.db, request, contract.access);
     const params = parseInput<Params>('params', contract.params, request.params);
     const query = parseInput<Query>('query', contract.query, request.query);
-    const body = parseInput('body', contract.body, request.body ?? {});
+    const body = parseInput('body', contract.body, contract.body && getJsonBody(request));
 
     const result = await handler({ params, query, body, user, request, response }, dependencies);
 

@@ -1,3 +1,4 @@
+import type { Request } from 'express';
 import type { z } from 'zod';
 import { ApiError } from '../common/apiError.js';
 
@@ -20,4 +21,12 @@ export function parseInput<Output>(
     .map(({ path, message }) => ({ field: path.join('.') || part, message }));
   const detail = fieldErrors.map(({ field, message }) => `${field}: ${message}`).join('; ');
   throw new ApiError('validation_failed', detail, { fieldErrors });
+}
+
+/** An empty body counts as {}. Express leaves a body of any other type than JSON unread. */
+export function getJsonBody(request: Request): unknown {
+  if (request.is('json') === false && request.get('Content-Length') !== '0') {
+    throw new ApiError('unsupported_media_type', 'Content-Type must be application/json');
+  }
+  return request.body ?? {};
 }

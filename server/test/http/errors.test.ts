@@ -94,6 +94,12 @@ describe('the error handler', () => {
     expect(response.body).toMatchObject({ status: 415, code: 'unsupported_media_type' });
   });
 
+  it('returns 415 for a body whose Content-Type is not JSON', async () => {
+    const response = await api.post('/auth/verify').type('text').send('{}');
+
+    expect(response.body).toMatchObject({ status: 415, code: 'unsupported_media_type' });
+  });
+
   it('names each missing field of an absent body', async () => {
     const response = await api.post('/auth/verify');
 
