@@ -66,7 +66,7 @@ export function createNumberParamSchema(schema: z.ZodNumber): z.ZodType<number> 
 export function createListParamSchema<Items>(schema: z.ZodType<Items>): z.ZodType<Items, string> {
   return z
     .string()
-    .transform((text): unknown => text.split(',').map((item) => item.trim()))
+    .transform((text): unknown => (text === '' ? [] : text.split(',').map((item) => item.trim())))
     .pipe(schema);
 }
 

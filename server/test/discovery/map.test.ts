@@ -112,6 +112,12 @@ describe('GET /cases', () => {
       expect(countCases(await getMarkers({ limit, categories: 'uap,cryptid' }))).toBe(2);
     });
 
+    it('treats empty categories as no filter', async () => {
+      await createTestCases(db, [{ category: 'uap' }, { category: 'cryptid' }]);
+
+      expect(countCases(await getMarkers({ limit, categories: '' }))).toBe(2);
+    });
+
     it('filters by accessType', async () => {
       const accessTypes = ['any_time', 'any_time', 'daylight', null];
       await createTestCases(

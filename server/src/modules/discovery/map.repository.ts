@@ -41,7 +41,7 @@ export function findOccupiedCells(
       AND cell_y BETWEEN ${grid.minCellY} AND ${grid.maxCellY} AND case_count > 0`,
     )
     .groupBy(['cellX', 'cellY']);
-  if (categories) query = query.where(sql<boolean>`category = ANY (${categories})`);
+  if (categories?.length) query = query.where(sql<boolean>`category = ANY (${categories})`);
   if (accessType) query = query.where('isAnyTime', '=', true);
   return executePrepared(db, query);
 }
