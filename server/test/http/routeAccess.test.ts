@@ -103,7 +103,7 @@ const ACCESS_TABLE: Record<string, [Statuses, (RequestParts | Fixture)?]> = {
   updateCurrentUser:    [[401, 200, 200, 200], { body: { displayName: 'Ada' } }],
   deleteCurrentUser:    [[401, 204, 204, 204]],
   listAchievements:     [[401, 200, 200, 200]],
-  redeemReceipt:        [[401, 200, 200, 200], { body: { receipt: 'fake:a:2099-01-01T00:00:00.000Z' } }],
+  redeemReceipt:        [[401, 200, 200, 200], { body: { receipt: 'fake:a:2099-01-01T00:00:00.000Z', intent: 'claim' } }],
 
   listSavedCases:       [[401, 200, 200, 200]],
   saveCase:             [[401, 200, 200, 200], createCaseFixture('approved')],
