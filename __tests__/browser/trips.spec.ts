@@ -1,8 +1,20 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { clickButton, createCase, resetServer, signUp } from './preview';
 
 test.beforeEach(({ page }) => resetServer(page));
+
+async function dragFirstStopOverSecond(page: Page) {
+  const handles = page.getByTestId('drag-handle');
+  await handles.first().hover();
+  await page.mouse.down();
+  await page.getByTestId('dragged-stop').waitFor();
+  const target = await handles.last().boundingBox();
+  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 3, { steps: 20 });
+  // The list picks the drop index on an animation frame, and then moves the second row up.
+  await expect.poll(async () => (await handles.last().boundingBox()).y).toBeLessThan(target.y);
+  await page.mouse.up();
+}
 
 test('reorders the stops of a new trip by drag', async ({ page }) => {
   await createCase(page, { title: 'Asylum', lat: 39.4, lng: -82.1 });
@@ -24,14 +36,7 @@ test('reorders the stops of a new trip by drag', async ({ page }) => {
     await clickButton(page, name);
   }
 
-  await page.getByTestId('drag-handle').first().hover();
-  await page.mouse.down();
-  await page.getByTestId('dragged-stop').waitFor();
-  const target = await page
-    .getByRole('button', { name: 'Add a destination' })
-    .evaluate((element) => element.getBoundingClientRect().toJSON());
-  await page.mouse.move(target.right - 26, target.top, { steps: 20 });
-  await page.mouse.up();
+  await dragFirstStopOverSecond(page);
 
   await expect(page.getByTestId('stop-title')).toHaveText(['Bridge', 'Asylum']);
 });

@@ -12,6 +12,17 @@
   }
 }
 
+/* As on a phone, a covered screen keeps its layout. At zero height, its sheet would lose position. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* A browser scrolls a sheet's clipped container to reveal an element in it. A phone does not. */
+[style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 .preview {
   display: flex;
   flex: 1;
