@@ -17,7 +17,7 @@ function createProject(displayName, platform, directoryPattern) {
     roots: ['<rootDir>/__tests__', '<rootDir>/src'],
     testMatch: [`<rootDir>/__tests__/${directoryPattern}/**/*.test.{ts,tsx}`],
     resolver: `${SETUP_DIRECTORY}/resolver.js`,
-    setupFiles: [`${SETUP_DIRECTORY}/nativeFetch.js`],
+    setupFiles: [`${SETUP_DIRECTORY}/nativeFetch.js`, `${SETUP_DIRECTORY}/renderOverhead.js`],
     setupFilesAfterEnv: [`${SETUP_DIRECTORY}/nativeModules.js`],
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
     clearMocks: true,
@@ -32,6 +32,8 @@ module.exports = {
   ],
   globalSetup: `${SETUP_DIRECTORY}/globalSetup.js`,
   globalTeardown: `${SETUP_DIRECTORY}/globalTeardown.js`,
+  // Tests wait on the server for a third of their time. The default leaves one core unused.
+  maxWorkers: '100%',
   // With an empty cache, a file's first test also pays for compiling what it renders.
   testTimeout: 90_000,
 };

@@ -20,13 +20,17 @@ async function startServer(): Promise<WorkerServer> {
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   child.stderr.pipe(process.stderr);
+  const outputLines = createInterface(child.stdout);
   const addressLine = await new Promise<string>((resolve, reject) => {
-    createInterface(child.stdout).once('line', resolve);
+    outputLines.once('line', resolve);
     child.once('exit', (code) =>
       reject(new Error(`server/test/serve.ts exited with code ${code}`)),
     );
   });
-  child.stdout.pipe(process.stderr);
+  outputLines.on('line', (line) => {
+    // A test that calls `server.stopSmtp` expects this error.
+    if (!line.includes('"code":"mail_unavailable"')) process.stderr.write(`${line}\n`);
+  });
   // The server outlives this test file. setup/globalTeardown.js stops it.
   for (const handle of [child, child.stdout as Socket, child.stderr as Socket]) handle.unref();
   return { ...JSON.parse(addressLine), pid: child.pid };

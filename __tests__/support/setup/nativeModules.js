@@ -12,6 +12,11 @@ Object.assign(NativeModules.RNMBXModule.EventTypes, {
 // The bottom sheet looks up its list's native view, which the ScrollView mock does not have.
 ScrollView.prototype._nativeTag = 1;
 
+// The draggable list reads this export, whose getter logs a deprecation warning.
+Object.defineProperty(require('react-native'), 'InteractionManager', {
+  value: require('react-native/Libraries/Interaction/InteractionManager').default,
+});
+
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
