@@ -1,6 +1,16 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { advanceTimers, findMap, renderApp, restartApp, server, setUpApp } from '../support';
+import {
+  advanceTimers,
+  findMap,
+  openTab,
+  pressButton,
+  renderApp,
+  restartApp,
+  ROSWELL,
+  server,
+  setUpApp,
+} from '../support';
 
 setUpApp();
 
@@ -18,7 +28,7 @@ it('lists the cases in view without a Mapbox token', async () => {
   await renderApp({ mapboxToken: '' });
   await findMap();
 
-  await userEvent.press(screen.getByRole('button', { name: 'List cases in view' }));
+  await pressButton('List cases in view');
 
   expect(await screen.findByText('Mothman Statue')).toBeOnTheScreen();
 });
@@ -29,7 +39,7 @@ it('keeps the user signed in after an offline restart', async () => {
 
   await restartApp(device);
 
-  await userEvent.press(screen.getByText('Profile'));
+  await openTab('Profile');
   expect(await screen.findByText('Night Owl')).toBeOnTheScreen();
 });
 
@@ -41,4 +51,15 @@ it('offers Retry when the first request hangs', async () => {
   await advanceTimers(12_000);
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it('labels the last known position as such when no fix arrives within 15 s', async () => {
+  const lastKnownPosition = { ...ROSWELL, accuracyM: 10, timestampMs: 0 };
+  await renderApp({ hasPositionFix: false, lastKnownPosition });
+  await openTab('Nearby');
+  await screen.findByText('All quiet here');
+
+  await advanceTimers(15_000);
+
+  expect(await screen.findByText('your last known location')).toBeOnTheScreen();
 });

@@ -37,8 +37,9 @@ export function useOrigin(): OriginChoice {
     if (permission === undefined) return { status: 'locating' };
     if (!isGranted) return startPlace ? toOrigin(startPlace) : { status: 'permission_missing' };
     if (overridePlace) return toOrigin(overridePlace);
-    if (position) return { status: 'known', coordinates: position, label: 'your location' };
-    return { status: isError ? 'position_failed' : 'locating' };
+    if (!position) return { status: isError ? 'position_failed' : 'locating' };
+    const label = isError ? 'your last known location' : 'your location';
+    return { status: 'known', coordinates: position, label };
   }
 
   function chooseOrigin(place: Place | undefined): void {

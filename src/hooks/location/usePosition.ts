@@ -25,9 +25,9 @@ export function usePosition(): UseQueryResult<Coordinates> {
     retryOnMount: false,
     meta: { errorToast: 'none' },
     queryFn: async ({ client, queryKey }): Promise<Coordinates> => {
-      const previous =
-        client.getQueryData<Coordinates>(queryKey) ?? (await location.getLastKnownPosition());
-      if (previous) client.setQueryData(queryKey, previous);
+      const cached = client.getQueryData<Coordinates>(queryKey);
+      const previous = cached ?? (await location.getLastKnownPosition());
+      if (previous && !cached) client.setQueryData(queryKey, previous);
       const current = await getCurrentPosition(location);
       return previous && getDistanceM(previous, current) < MIN_MOVEMENT_M ? previous : current;
     },
