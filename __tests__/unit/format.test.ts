@@ -1,11 +1,17 @@
-import { formatBytes, formatCount, formatDistance, formatPlace } from '@/utils/format';
+import {
+  formatBytes,
+  formatCount,
+  formatDistance,
+  formatDuration,
+  formatPlace,
+} from '@/utils/format';
 
 it.each([
-  [0, '< 0.1 mi'],
-  [161, '0.1 mi'],
-  [15_900, '9.9 mi'],
-  [16_050, '10 mi'],
-  [2_000_000, '1,243 mi'],
+  [0, '<\u00A00.1\u00A0mi'],
+  [161, '0.1\u00A0mi'],
+  [15_900, '9.9\u00A0mi'],
+  [16_050, '10\u00A0mi'],
+  [2_000_000, '1,243\u00A0mi'],
 ])('formats %i m as "%s"', (distanceM, expectedText) => {
   expect(formatDistance(distanceM)).toBe(expectedText);
 });
@@ -26,10 +32,14 @@ it.each([
 });
 
 it.each([
-  [24, '1 KB'],
-  [999_001, '1 MB'],
-  [1_540_000, '1.5 MB'],
-  [28_500_000, '29 MB'],
+  [24, '1\u00A0KB'],
+  [999_001, '1\u00A0MB'],
+  [1_540_000, '1.5\u00A0MB'],
+  [28_500_000, '29\u00A0MB'],
 ])('formats %i bytes as %s', (byteCount, expectedText) => {
   expect(formatBytes(byteCount)).toBe(expectedText);
+});
+
+it('formats a duration without a breaking space', () => {
+  expect(formatDuration(7_080)).toBe('1\u00A0h\u00A058\u00A0min');
 });

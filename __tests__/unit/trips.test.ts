@@ -43,7 +43,9 @@ it.each([
   [96_560, 3_590, false, '60 mi · 1 h'],
   [40, 5, true, '< 0.1 mi · < 1 min'],
 ])('formats a drive of %d m and %d s', (distanceM, timeS, isEstimate, expectedText) => {
-  expect(formatDrive({ distanceM, timeS, isEstimate })).toBe(expectedText);
+  expect(formatDrive({ distanceM, timeS, isEstimate }).replaceAll('\u00A0', ' ')).toBe(
+    expectedText,
+  );
 });
 
 describe('route sketch', () => {

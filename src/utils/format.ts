@@ -9,19 +9,24 @@ import { METERS_PER_MILE } from './geo';
 /** Below this distance, tenths of a mile are shown. */
 const WHOLE_MILES_THRESHOLD_MI = 9.95;
 
+/** Joins with no-break spaces, so that a line never breaks inside a value. */
+function joinValue(...parts: (string | number)[]): string {
+  return parts.join('\u00A0');
+}
+
 export function formatDistance(distanceM: number): string {
   const distanceMi = distanceM / METERS_PER_MILE;
-  if (distanceMi < 0.1) return '< 0.1 mi';
-  if (distanceMi < WHOLE_MILES_THRESHOLD_MI) return `${distanceMi.toFixed(1)} mi`;
-  return `${Math.round(distanceMi).toLocaleString('en-US')} mi`;
+  if (distanceMi < 0.1) return joinValue('<', 0.1, 'mi');
+  if (distanceMi < WHOLE_MILES_THRESHOLD_MI) return joinValue(distanceMi.toFixed(1), 'mi');
+  return joinValue(Math.round(distanceMi).toLocaleString('en-US'), 'mi');
 }
 
 export function formatDuration(durationS: number): string {
   const totalMinutes = Math.round(durationS / 60);
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
-  if (hours === 0) return minutes === 0 ? '< 1 min' : `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  if (hours === 0) return minutes === 0 ? joinValue('<', 1, 'min') : joinValue(minutes, 'min');
+  return minutes === 0 ? joinValue(hours, 'h') : joinValue(hours, 'h', minutes, 'min');
 }
 
 /** `noun` must form its plural with "s". */
@@ -53,10 +58,10 @@ export function joinDetails(...parts: (string | undefined)[]): string {
 /** In decimal units, as the storage settings of iOS and Android show sizes. */
 export function formatBytes(byteCount: number): string {
   const kilobytes = Math.ceil(byteCount / 1000);
-  if (kilobytes < 1000) return `${kilobytes} KB`;
+  if (kilobytes < 1000) return joinValue(kilobytes, 'KB');
   const megabytes = kilobytes / 1000;
   const maximumFractionDigits = megabytes < 10 ? 1 : 0;
-  return `${megabytes.toLocaleString('en-US', { maximumFractionDigits })} MB`;
+  return joinValue(megabytes.toLocaleString('en-US', { maximumFractionDigits }), 'MB');
 }
 
 export function formatPercent(fraction: number): string {
