@@ -1,3 +1,7 @@
+import type { components } from './apiSchema';
+
+export type ReceiptRequest = components['schemas']['ReceiptRequest'];
+
 export interface Plan {
   /** The store's product identifier. */
   id: string;
@@ -13,12 +17,6 @@ export interface Subscription {
   receipt: string;
   /** ISO 8601. In the past for a lapsed subscription. */
   expiresAt: string;
-}
-
-export interface ReceiptRequest {
-  receipt: string;
-  /** Only "claim" takes the subscription from another account. */
-  intent: 'claim' | 'refresh';
 }
 
 /** What a store adapter implements in the app. Each call rejects when the store fails. */
