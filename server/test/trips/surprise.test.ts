@@ -23,12 +23,21 @@ async function postSurprise(body, user) {
     .send({ origin: TEST_POINT, ...THREE_HOURS, ...body });
 }
 
+async function markCasesFound({ headers }, caseIds) {
+  for (const caseId of caseIds) {
+    await api
+      .post('/found')
+      .set(headers)
+      .send({ caseId, foundLat: TEST_POINT.lat, foundLng: TEST_POINT.lng });
+  }
+}
+
 function seedMathRandom() {
   const [integers] = fc.sample(fc.infiniteStream(fc.nat(999)), { seed: SEED, unbiased: true });
   vi.spyOn(Math, 'random').mockImplementation(() => integers.next().value / 1000);
 }
 
-/** Creates a 5 x 5 grid around TEST_POINT: few enough that SQL's random sample has them all. */
+/** Creates a 5 x 5 grid around TEST_POINT: few enough that every case is a candidate. */
 function createCaseGrid(spacingDegrees, overrides = {}) {
   const rows = range(25).map((index) => ({
     lat: TEST_POINT.lat + (Math.floor(index / 5) - 2) * spacingDegrees,
@@ -148,16 +157,21 @@ describe('POST /trips/surprise', () => {
   it('draws cases that the user has not Found first', async () => {
     const user = await createTestUser(db, { isPremium: true });
     const notFoundIds = await createCasesAtKm(db, range(1, 9));
-    for (const caseId of await createCasesAtKm(db, Array(8).fill(0))) {
-      await api
-        .post('/found')
-        .set(user.headers)
-        .send({ caseId, foundLat: TEST_POINT.lat, foundLng: TEST_POINT.lng });
-    }
+    await markCasesFound(user, await createCasesAtKm(db, Array(40).fill(0)));
 
     const response = await postSurprise({ mode: 'distance', distanceMi: 100 }, user);
 
     expect(response.body.stopIds).toEqual(notFoundIds);
+  });
+
+  it('draws Found cases when no others are in range', async () => {
+    const user = await createTestUser(db, { isPremium: true });
+    const foundIds = await createCasesAtKm(db, [0.1, 0.2]);
+    await markCasesFound(user, foundIds);
+
+    const response = await postSurprise(THREE_HOURS, user);
+
+    expect(response.body.stopIds).toEqual(foundIds);
   });
 
   it('draws only cases of accessType', async () => {

@@ -1,11 +1,13 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { Coordinates } from '../../common/schemas.js';
 import type { Database } from '../../db/database.js';
 import { toGeography } from '../../db/geography.js';
-import type { DB } from '../../db/tables.js';
 import type { CaseSummary } from '../cases/cases.schemas.js';
 import { matchesCaseFilter } from '../discovery/caseConditions.js';
 import type { CaseFilter } from '../discovery/discovery.schemas.js';
+
+const RANDOM_CENTER_COUNT = 12;
+const CASES_PER_CENTER = 32;
 
 export interface CandidateCase extends Pick<
   CaseSummary,
@@ -20,41 +22,34 @@ interface CandidateQuery extends CaseFilter {
   radiusM: number;
 }
 
-export function findNearestCandidates(
-  db: Database,
-  query: CandidateQuery,
-  limit: number,
-): Promise<CandidateCase[]> {
-  return selectCandidates(db, query)
-    .orderBy(sql`point <-> ${toGeography(query.origin)}`)
-    .limit(limit)
-    .execute();
-}
-
 /**
- * Samples cases that are not Found first. The weight of 1 / distance² offsets the larger area at a
- * greater distance, where a uniform sample would fall and leave room for few stops.
+ * Lists matching cases within `radiusM`, nearest first: those that the user has Found, and the others
+ * nearest to the origin and to random centers. The cost is the same in a catalog of any size.
  */
-export function sampleCandidates(
-  db: Database,
-  query: CandidateQuery,
-  limit: number,
-): Promise<CandidateCase[]> {
-  return selectCandidates(db, query)
-    .orderBy('isFound')
-    .orderBy(sql`random() * (point <-> ${toGeography(query.origin)}) ^ 2`)
-    .limit(limit)
-    .execute();
-}
-
-function selectCandidates(
-  db: Database,
-  query: CandidateQuery,
-): SelectQueryBuilder<DB, 'cases', CandidateCase> {
-  const isFound = sql<boolean>`id IN (SELECT case_id FROM found_marks WHERE user_id = ${query.userId})`;
+export function findCandidates(db: Database, query: CandidateQuery): Promise<CandidateCase[]> {
+  const origin = toGeography(query.origin);
+  const foundIds = sql`SELECT case_id FROM found_marks WHERE user_id = ${query.userId}`;
+  const centers = sql`
+    SELECT geometry(${origin}) AS center
+    UNION ALL
+    SELECT geometry(ST_Project(${origin}, ${query.radiusM} * random() ^ 2, 2 * pi() * random()))
+    FROM generate_series(1, ${RANDOM_CENTER_COUNT})`;
+  const otherIds = sql`
+    SELECT nearest.id FROM (${centers}) AS centers
+    CROSS JOIN LATERAL (
+      SELECT id FROM cases
+      WHERE ${matchesCaseFilter(query)} AND id NOT IN (${foundIds})
+      ORDER BY map_point <-> project_to_map(ST_X(center), ST_Y(center))
+      LIMIT ${CASES_PER_CENTER}
+    ) AS nearest`;
+  const distanceM = sql<number>`point <-> ${origin}`;
   return db
     .selectFrom('cases')
-    .select(['id', 'locality', 'accessLat', 'accessLng', isFound.as('isFound')])
+    .select(['id', 'locality', 'accessLat', 'accessLng'])
+    .select(sql<boolean>`id IN (${foundIds})`.as('isFound'))
+    .where(sql<boolean>`id = ANY (ARRAY(${foundIds} UNION ${otherIds}))`)
     .where(matchesCaseFilter(query))
-    .where(sql<boolean>`ST_DWithin(point, ${toGeography(query.origin)}, ${query.radiusM}, false)`);
+    .where(distanceM, '<=', query.radiusM)
+    .orderBy(distanceM)
+    .execute();
 }

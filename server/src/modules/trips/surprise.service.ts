@@ -1,7 +1,6 @@
-import { uniqBy } from 'es-toolkit';
+import { sortBy, union } from 'es-toolkit';
 import { ApiError } from '../../common/apiError.js';
 import { METERS_PER_MILE } from '../../common/geo.js';
-import type { Database } from '../../db/database.js';
 import type { Dependencies } from '../../dependencies.js';
 import { getAccessPoint } from '../cases/accessPoint.js';
 import { assertPremium } from '../premium/premium.service.js';
@@ -10,11 +9,7 @@ import type { DriveMatrix } from '../routing/engine.js';
 import { getMaxDriveDistanceM, SECONDS_PER_HOUR } from '../routing/estimate.js';
 import { getRateLimitedEngine } from '../routing/routing.service.js';
 import type { User } from '../users/users.schemas.js';
-import {
-  findNearestCandidates,
-  sampleCandidates,
-  type CandidateCase,
-} from './surprise.repository.js';
+import { findCandidates, type CandidateCase } from './surprise.repository.js';
 import { drawSurpriseStops, type SurpriseDraw } from './surpriseDraw.js';
 import { createTrip } from './tripEdits.service.js';
 import { MAX_TRIP_NAME_LENGTH, type SurpriseRequest, type Trip } from './trips.schemas.js';
@@ -37,7 +32,8 @@ export async function createSurpriseTrip(
   if (storedTrip) return storedTrip;
 
   assertPremium(user);
-  const cases = await findCandidateCases(dependencies.db, user.id, request);
+  const query = { ...request, userId: user.id, radiusM: getRadiusM(request) };
+  const cases = sampleCandidates(await findCandidates(dependencies.db, query));
   const points = [request.origin, ...cases.map(getAccessPoint)];
   const matrix = await getRateLimitedEngine(dependencies, user.id).getMatrix(points, points);
   const pointIndexes = drawSurpriseStops(createDraw(request, cases, matrix));
@@ -55,20 +51,26 @@ export async function createSurpriseTrip(
   return createTrip(dependencies, user.id, input, 'surprise');
 }
 
-/** Always includes the nearest cases, so that an unlucky sample cannot cause `not_enough_cases`. */
-async function findCandidateCases(
-  db: Database,
-  userId: string,
-  request: SurpriseRequest,
-): Promise<CandidateCase[]> {
-  const radiusM =
-    request.mode === 'distance'
-      ? request.distanceMi * METERS_PER_MILE
-      : getMaxDriveDistanceM(request.durationH * SECONDS_PER_HOUR);
-  const query = { ...request, userId, radiusM };
-  const nearest = await findNearestCandidates(db, query, NEAREST_CANDIDATE_COUNT);
-  const sampled = await sampleCandidates(db, query, SAMPLED_CANDIDATE_COUNT);
-  return uniqBy([...nearest, ...sampled], (candidate) => candidate.id);
+function getRadiusM(request: SurpriseRequest): number {
+  return request.mode === 'distance'
+    ? request.distanceMi * METERS_PER_MILE
+    : getMaxDriveDistanceM(request.durationH * SECONDS_PER_HOUR);
+}
+
+/**
+ * Favors cases that are not Found, then near ones: a uniform sample would be mostly distant cases,
+ * which leave room for few stops. The nearest are always included, so that an unlucky sample cannot
+ * cause `not_enough_cases`.
+ */
+function sampleCandidates(casesByDistance: CandidateCase[]): CandidateCase[] {
+  const cases = casesByDistance.map((candidate, index) => ({
+    ...candidate,
+    sortKey: Math.random() * index,
+  }));
+  return union(
+    cases.slice(0, NEAREST_CANDIDATE_COUNT),
+    sortBy(cases, ['isFound', 'sortKey']).slice(0, SAMPLED_CANDIDATE_COUNT),
+  );
 }
 
 function createDraw(
