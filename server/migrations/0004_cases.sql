@@ -59,9 +59,8 @@ CREATE TABLE cases (
   )
 );
 
+CREATE INDEX cases_point_index ON cases USING gist (point) WHERE status = 'approved';
 -- With the filter columns in these indexes, a filter that few cases pass reads only their rows.
-CREATE INDEX cases_point_index ON cases USING gist (point, category, access_type)
-  WHERE status = 'approved';
 CREATE INDEX cases_map_point_index ON cases USING gist (map_point, category)
   WHERE status = 'approved';
 CREATE INDEX cases_map_point_any_time_index ON cases USING gist (map_point, category)

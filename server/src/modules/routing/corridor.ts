@@ -12,13 +12,8 @@ const MIN_SECTION_LENGTH_KM = 60;
 const MARGIN_MI = 10;
 const MILES_PER_DEGREE = 69.09;
 
-export type CorridorSection = LineString | Point;
-
 /** Cuts a route line into sections of equal length. Without a line, each point is a section. */
-export function getCorridorSections(
-  line: LineString | null,
-  points: Coordinates[],
-): CorridorSection[] {
+function getSections(line: LineString | null, points: Coordinates[]): (LineString | Point)[] {
   if (!line) return points.map((point) => ({ type: 'Point', coordinates: toLngLat(point) }));
 
   const lengthKm = length({ type: 'Feature', properties: {}, geometry: line });
@@ -32,8 +27,8 @@ export function getCorridorSections(
 }
 
 /** Returns each section's bounding box with a margin on every side. */
-export function getCorridorBoxes(sections: CorridorSection[]): Box[] {
-  return sections.map((section) => {
+export function getCorridorBoxes(line: LineString | null, points: Coordinates[]): Box[] {
+  return getSections(line, points).map((section) => {
     const [west, south, east, north] = bbox(section);
     const milesPerDegree = getMilesPerDegree((south + north) / 2);
     return [

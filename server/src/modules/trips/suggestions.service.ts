@@ -5,12 +5,11 @@ import type { Dependencies } from '../../dependencies.js';
 import { getAccessPoint } from '../cases/accessPoint.js';
 import type { CaseSummary } from '../cases/cases.schemas.js';
 import { getElement } from '../routing/arrays.js';
-import { getCorridorSections } from '../routing/corridor.js';
-import type { DriveCost, RoutingEngine } from '../routing/engine.js';
+import { toLngLat, type DriveCost, type RoutingEngine } from '../routing/engine.js';
 import { estimateDrive, getMaxDriveDistanceM } from '../routing/estimate.js';
 import { getRateLimitedEngine } from '../routing/routing.service.js';
 import { findBestInsertIndex, getPathCost, type LegCost } from '../routing/stopOrder.js';
-import { findCasesAlongCorridor } from './suggestions.repository.js';
+import { findCasesAlongLine } from './suggestions.repository.js';
 import type { Suggestion, SuggestionQuery, Trip } from './trips.schemas.js';
 import { getTrip } from './trips.service.js';
 import { getWaypoints } from './waypoints.js';
@@ -40,16 +39,20 @@ export async function listSuggestions(
   { maxDetourS, ...filter }: SuggestionQuery,
 ): Promise<Page<Suggestion>> {
   const trip = await getTrip(dependencies, ownerId, tripId);
-  const cases = await findCasesAlongCorridor(dependencies.db, {
+  const waypoints = getWaypoints(trip);
+  if (waypoints.length === 0) return { items: [], nextCursor: null };
+
+  const start = toLngLat(getElement(waypoints, 0));
+  const cases = await findCasesAlongLine(dependencies.db, {
     ...filter,
-    sections: getCorridorSections(trip.routeGeometry, getWaypoints(trip)),
+    line: trip.routeGeometry ?? { type: 'LineString', coordinates: [start, start] },
     // A detour covers the distance from the route twice.
     radiusM: getMaxDriveDistanceM(maxDetourS / 2),
     excludedIds: trip.stopIds,
     limit: MAX_CANDIDATES,
   });
   const engine = getRateLimitedEngine(dependencies, ownerId);
-  const suggestions = (await calculateCandidateDrives(engine, getWaypoints(trip), cases))
+  const suggestions = (await calculateCandidateDrives(engine, waypoints, cases))
     .map((candidate) => findBestDetour(trip, candidate))
     .filter(({ addedTimeS }) => addedTimeS <= maxDetourS);
   return { items: sortBy(suggestions, ['insertIndex', 'arrivalTimeS']), nextCursor: null };

@@ -3,7 +3,7 @@ import { HOUR_MS } from '../../common/durations.js';
 import type { Database } from '../../db/database.js';
 import { getRoadNetworkVersion } from '../roads/network.repository.js';
 import { getElement } from '../routing/arrays.js';
-import { getCorridorBoxes, getCorridorSections } from '../routing/corridor.js';
+import { getCorridorBoxes } from '../routing/corridor.js';
 import type { RoutingEngine } from '../routing/engine.js';
 import { calculateRoute } from '../routing/routing.service.js';
 import type { CachedRoute } from './trips.repository.js';
@@ -49,6 +49,6 @@ async function calculateTripRoute(
       ...leg,
       stopId: getElement(waypoints, index + 1).stopId,
     })),
-    corridorBoxes: getCorridorBoxes(getCorridorSections(routeGeometry, waypoints)),
+    corridorBoxes: getCorridorBoxes(routeGeometry, waypoints),
   };
 }
