@@ -28,6 +28,14 @@ describe('suspension', () => {
     expect(response.body).toMatchObject({ status: 403, code: 'account_suspended' });
   });
 
+  it('refuses a new display name', async () => {
+    const user = await createTestUser(db, { suspendedAt: new Date() });
+
+    const response = await api.patch('/me').set(user.headers).send({ displayName: 'Buy now' });
+
+    expect(response.body).toMatchObject({ status: 403, code: 'account_suspended' });
+  });
+
   it('ends on reinstate', async () => {
     const user = await createTestUser(db, { suspendedAt: new Date() });
     await moderateUser(user.id, 'reinstate');

@@ -51,14 +51,14 @@ export async function updateUser(
   db: Database,
   userId: string,
   changes: Updateable<Users>,
-): Promise<User | undefined> {
+): Promise<User> {
   const row = await db
     .updateTable('users')
     .set(changes)
     .where('id', '=', userId)
     .returningAll()
-    .executeTakeFirst();
-  return row && toUser(row);
+    .executeTakeFirstOrThrow();
+  return toUser(row);
 }
 
 export async function deleteUser(db: Database, userId: string): Promise<void> {
