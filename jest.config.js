@@ -34,6 +34,8 @@ module.exports = {
   globalTeardown: `${SETUP_DIRECTORY}/globalTeardown.js`,
   // Tests wait on the server for a third of their time. The default leaves one core unused.
   maxWorkers: '100%',
+  // A worker's heap grows with each file, and a large one outlasts Jest's 500 ms exit timeout.
+  workerIdleMemoryLimit: '600MB',
   // With an empty cache, a file's first test also pays for compiling what it renders.
   testTimeout: 90_000,
 };

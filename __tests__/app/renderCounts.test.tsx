@@ -33,7 +33,8 @@ async function waitForPins(pinCount: number) {
 
 it('renders no map while the user types a search', async () => {
   await server.createCase({ title: 'Mothman' });
-  await renderApp();
+  // A position would move the camera, and its pins could load during the typing.
+  await renderApp({ permission: 'denied' });
   await waitForPins(1);
   await pressButton('Search places and cases');
   await screen.findByLabelText('Place or case');
