@@ -27,7 +27,7 @@ export const ERROR_MESSAGES = {
   validation_failed: 'Some of that wasn’t accepted. Check it and try again.',
 
   invalid_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
-  mail_unavailable: 'We couldn’t send the email. Please try again.',
+  mail_unavailable: 'We couldn’t send the email. Check the address and try again.',
 
   stale_version:
     'That edit wasn’t saved: this trip may have changed on another phone. Here is the latest version.',
