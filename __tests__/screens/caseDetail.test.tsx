@@ -28,6 +28,7 @@ it.each([
   [{ verification: 'documented' }, 'Documented'],
   [{ accessType: 'daylight' }, 'Daylight only'],
   [{ accessNote: 'Seen from the sidewalk.' }, 'Seen from the sidewalk.'],
+  [{ accessLat: 38.85, accessLng: -82.14 }, '38.85000, -82.14000'],
   [{ safetyNote: 'The bank is steep.' }, 'The bank is steep.'],
   [{ accessCheckedAt: null }, 'No moderator has checked these access details yet.'],
   [{ accessCheckedAt: '2026-10-31T12:00:00' }, 'Access checked by a moderator on Oct 31, 2026.'],

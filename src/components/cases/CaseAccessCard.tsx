@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import type { Case } from '@/models/case';
+import { formatCoordinates } from '@/utils/coordinates';
 import { formatDate } from '@/utils/format';
+import { getAccessPoint } from '@/utils/geo';
 
 import { RowGroup } from '../common/Card';
 import { InfoRow } from '../common/InfoRow';
@@ -23,6 +25,9 @@ export function CaseAccessCard({ fullCase }: { fullCase: Case }): ReactElement {
           description={accessNote}
           style={styles.row}
         >
+          <Text selectable variant="smallLabel">
+            {formatCoordinates(getAccessPoint(fullCase))}
+          </Text>
           <Text variant="caption" color={accessCheckedAt === null ? 'textSecondary' : 'success'}>
             {accessCheckedAt === null
               ? 'No moderator has checked these access details yet.'

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { isTransientError } from '@/services/api/errors';
+import { hasStatus } from '@/services/api/errors';
 
 import { EmptyState } from '../common/EmptyState';
 import { ErrorState } from '../common/ErrorState';
@@ -10,14 +10,17 @@ import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 interface CaseLoadStateProps {
   error: Error | null;
   onRetry: () => void;
+  /** Skeleton blocks above those of the story. */
+  children?: ReactNode;
 }
 
 /** Stands in for the story and access details until the full case has loaded. */
-export function CaseLoadState({ error, onRetry }: CaseLoadStateProps): ReactElement {
+export function CaseLoadState({ error, onRetry, children }: CaseLoadStateProps): ReactElement {
   const navigation = useNavigation();
   if (!error) {
     return (
       <Skeleton>
+        {children}
         <SkeletonBlock />
         <SkeletonBlock width="94%" />
         <SkeletonBlock />
@@ -26,7 +29,9 @@ export function CaseLoadState({ error, onRetry }: CaseLoadStateProps): ReactElem
       </Skeleton>
     );
   }
-  if (isTransientError(error)) return <ErrorState error={error} onRetry={onRetry} />;
+  // 400 is the response to a malformed id.
+  const isNotFound = hasStatus(error, 404) || hasStatus(error, 400);
+  if (!isNotFound) return <ErrorState error={error} onRetry={onRetry} />;
   return (
     <EmptyState
       scene="ghost_town"

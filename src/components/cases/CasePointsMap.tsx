@@ -1,31 +1,26 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '@/constants/theme';
-import { useRuntime } from '@/hooks/common/useRuntime';
 import type { CaseSummary } from '@/models/case';
 import type { MapWaypoint } from '@/models/map';
 import { getBoundingBox } from '@/utils/boundingBox';
 import { getAccessPoint, getDistanceM } from '@/utils/geo';
+
+import { StillMap } from '../mapView/StillMap';
 
 /** About 150 m, so that two equal points still show their street. */
 const CAMERA_PADDING_DEG = 0.0015;
 
 /** A still map of the case point and, where it differs, the access point. */
 export function CasePointsMap({ caseSummary }: { caseSummary: CaseSummary }): ReactElement {
-  const { MapView } = useRuntime();
   const waypoints = useMemo(() => getWaypoints(caseSummary), [caseSummary]);
   const bbox = getBoundingBox(waypoints, CAMERA_PADDING_DEG);
   return (
-    <View style={styles.frame}>
-      <MapView
-        key={bbox.join()}
-        accessibilityLabel="Map of the case and its access point"
-        isInteractive={false}
-        initialCamera={{ bbox }}
-        waypoints={waypoints}
-      />
-    </View>
+    <StillMap
+      accessibilityLabel="Map of the case and its access point"
+      bbox={bbox}
+      height={170}
+      waypoints={waypoints}
+    />
   );
 }
 
@@ -35,7 +30,3 @@ function getWaypoints(caseSummary: CaseSummary): MapWaypoint[] {
   const accessPoint: MapWaypoint = { kind: 'access', ...getAccessPoint(caseSummary) };
   return getDistanceM(casePoint, accessPoint) === 0 ? [casePoint] : [accessPoint, casePoint];
 }
-
-const styles = StyleSheet.create({
-  frame: { height: 170, margin: spacing.xs, borderRadius: radii.thumbnail, overflow: 'hidden' },
-});

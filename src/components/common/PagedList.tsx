@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
@@ -15,7 +15,7 @@ import { Spinner } from './Spinner';
 
 interface PagedListProps<Item> extends Omit<
   RowListProps<Item>,
-  'items' | 'footer' | 'onEndReached'
+  'items' | 'header' | 'footer' | 'onEndReached'
 > {
   query: ListQuery<Item>;
 }
@@ -24,7 +24,6 @@ interface PagedListProps<Item> extends Omit<
 export function PagedList<Item extends { id: string }>({
   query,
   empty,
-  header,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const isOnline = useIsOnline();
@@ -32,16 +31,6 @@ export function PagedList<Item extends { id: string }>({
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
-  function renderHeader(): ReactNode {
-    if (!coverage || (!query.data && !isOnline)) return header;
-    return (
-      <>
-        {header}
-        <CoverageNotice coverage={coverage} />
-      </>
-    );
   }
 
   function renderPlaceholder(): ReactElement {
@@ -65,7 +54,7 @@ export function PagedList<Item extends { id: string }>({
   return (
     <RowList
       items={query.data ?? []}
-      header={renderHeader()}
+      header={coverage && query.data && <CoverageNotice coverage={coverage} />}
       empty={renderPlaceholder()}
       footer={renderFooter()}
       onEndReached={loadNextPage}

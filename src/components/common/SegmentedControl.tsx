@@ -7,7 +7,7 @@ import { useStyles } from '@/hooks/common/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface SegmentOption<Value> {
+interface SegmentOption<Value> {
   value: Value;
   label: string;
 }

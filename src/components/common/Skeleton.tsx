@@ -32,11 +32,17 @@ export function Skeleton({ children }: PropsWithChildren): ReactElement {
 interface SkeletonBlockProps {
   width?: DimensionValue;
   height?: number;
+  isRound?: boolean;
 }
 
-export function SkeletonBlock({ width = '100%', height = 14 }: SkeletonBlockProps): ReactElement {
+export function SkeletonBlock({
+  width = '100%',
+  height = 14,
+  isRound = false,
+}: SkeletonBlockProps): ReactElement {
   const { colors } = useTheme();
-  return <View style={[styles.block, { width, height, backgroundColor: colors.track }]} />;
+  const borderRadius = isRound ? radii.pill : radii.thumbnail;
+  return <View style={{ width, height, borderRadius, backgroundColor: colors.track }} />;
 }
 
 export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactElement {
@@ -60,7 +66,6 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactElem
 
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.md },
-  block: { borderRadius: radii.thumbnail },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
 });

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '@/constants/theme';
 import { TONE_COLORS, type Tone } from '@/constants/tones';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
 import type { Coverage } from '@/models/download';
 import type { IconName } from '@/models/icon';
 
@@ -40,6 +41,13 @@ export const COVERAGE_DETAILS: Record<Coverage, CoverageDetails> = {
   },
 };
 
+/** While online, the cause of an empty map is a slow or failed request, not a missing download. */
+const NO_RESPONSE_DETAILS = {
+  icon: 'hourglass-outline',
+  tone: 'neutral',
+  label: 'Cases haven’t loaded yet',
+} as const;
+
 /** Tells the user that a list comes from the phone, and how complete it is. */
 export function CoverageNotice({ coverage }: { coverage: Coverage }): ReactElement {
   const { icon, tone, message } = COVERAGE_DETAILS[coverage];
@@ -48,7 +56,9 @@ export function CoverageNotice({ coverage }: { coverage: Coverage }): ReactEleme
 
 export function MapCoverageNotice({ coverage }: { coverage: Coverage }): ReactElement {
   const insets = useSafeAreaInsets();
-  const { icon, tone, label } = COVERAGE_DETAILS[coverage];
+  const isOnline = useIsOnline();
+  const { icon, tone, label } =
+    isOnline && coverage === 'none' ? NO_RESPONSE_DETAILS : COVERAGE_DETAILS[coverage];
   return (
     <Glass aria-live="polite" style={[styles.pill, { top: insets.top + spacing.sm }]}>
       <Icon name={icon} size={17} color={TONE_COLORS[tone].text} />

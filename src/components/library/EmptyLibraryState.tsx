@@ -6,7 +6,7 @@ import { useLibrarySync } from '@/hooks/library/useLibrary';
 import type { Library } from '@/models/library';
 
 import { EmptyState } from '../common/EmptyState';
-import { ListSkeleton } from '../common/Skeleton';
+import { SyncBoundary } from '../common/SyncBoundary';
 
 const EMPTY_CONTENT = {
   saved: {
@@ -24,8 +24,7 @@ const EMPTY_CONTENT = {
 export function EmptyLibraryState({ list }: { list: keyof Library }): ReactElement {
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const { isLoading } = useLibrarySync();
-  if (isLoading) return <ListSkeleton />;
+  const query = useLibrarySync();
 
   const action = user
     ? {
@@ -33,5 +32,9 @@ export function EmptyLibraryState({ list }: { list: keyof Library }): ReactEleme
         onPress: () => navigation.navigate('Tabs', { screen: 'Nearby' }),
       }
     : { label: 'Sign in', onPress: () => navigation.navigate('SignIn') };
-  return <EmptyState {...EMPTY_CONTENT[list]} action={action} />;
+  return (
+    <SyncBoundary query={query}>
+      <EmptyState {...EMPTY_CONTENT[list]} action={action} />
+    </SyncBoundary>
+  );
 }

@@ -5,6 +5,7 @@ import type { Theme } from '@/constants/theme';
 import { useStyles } from '@/hooks/common/useTheme';
 import type { MapStatus, MapViewProps } from '@/models/map';
 
+import { Icon } from '../common/Icon';
 import { dispatchMapPress } from './mapPress';
 import type { MapRendererProps } from './types';
 import { useMapCamera } from './useMapCamera';
@@ -36,6 +37,10 @@ export function MapContainer({ Renderer, ...props }: MapContainerProps): ReactEl
       onLayout={handleLayout}
       testID="map"
     >
+      {/* Visible for as long as the renderer draws nothing over it. */}
+      <View style={[styles.placeholder, insets]}>
+        <Icon name="map-outline" size={40} color="mapBorder" />
+      </View>
       {commandedCamera && (
         <Renderer
           camera={commandedCamera}
@@ -54,4 +59,5 @@ export function MapContainer({ Renderer, ...props }: MapContainerProps): ReactEl
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
     container: { ...StyleSheet.absoluteFill, backgroundColor: theme.colors.mapLand },
+    placeholder: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   });

@@ -7,7 +7,7 @@ import type { Coordinates } from '@/models/geo';
 import type { MapPin, MapRouteLeg, MapViewProps, MapWaypoint } from '@/models/map';
 
 /** Flat, because Mapbox aggregates only scalar properties when it merges markers. */
-export interface MarkerProperties {
+interface MarkerProperties {
   caseCount: number;
   west: number;
   south: number;

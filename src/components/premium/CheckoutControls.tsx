@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import type { Tone } from '@/constants/tones';
@@ -16,6 +16,10 @@ import { Button } from '../common/Button';
 import { LinkButton } from '../common/LinkButton';
 import { Notice } from '../common/Notice';
 import { WrapRow } from '../common/WrapRow';
+import { PlansPlaceholder } from './PlansPlaceholder';
+
+/** A button has one line, and must not truncate the price or its period. */
+const LONG_LABEL_MAX_FONT_SCALE = 1.15;
 
 const FAILURE_NOTICES: Record<CheckoutFailure, { tone: Tone; message: string }> = {
   offline: { tone: 'warning', message: 'Buying or restoring Premium needs a connection.' },
@@ -35,6 +39,8 @@ const FAILURE_NOTICES: Record<CheckoutFailure, { tone: Tone; message: string }> 
 /** Subscribe and Restore. On success it closes the paywall and runs the action that opened it. */
 export function CheckoutControls({ plan }: { plan: Plan | undefined }): ReactElement {
   const navigation = useNavigation();
+  const verb =
+    useWindowDimensions().fontScale > LONG_LABEL_MAX_FONT_SCALE ? 'Pay' : 'Subscribe for';
   const { showToast } = useToast();
   const completeGate = useCompleteGate(useStores().afterPurchase);
   const { failure, isPending, purchasePlan, restorePurchase } = useCheckout(() => {
@@ -51,12 +57,14 @@ export function CheckoutControls({ plan }: { plan: Plan | undefined }): ReactEle
           <Notice icon="information-circle" {...FAILURE_NOTICES[failure]} />
         </View>
       )}
-      {plan && (
+      {plan ? (
         <Button
-          label={`Subscribe for ${plan.priceLabel} a ${plan.period}`}
+          label={`${verb} ${plan.priceLabel} a ${plan.period}`}
           isLoading={isPending}
           onPress={() => purchasePlan(plan.id)}
         />
+      ) : (
+        <PlansPlaceholder />
       )}
       <WrapRow style={styles.links}>
         <LinkButton label="Restore" onPress={restorePurchase} />

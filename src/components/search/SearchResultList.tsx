@@ -8,9 +8,9 @@ import { CaseRow } from '../cases/CaseRow';
 import { RowGroup } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
-import { ListSkeleton } from '../common/Skeleton';
-import { NoOfflineMatchesState, OfflineSearchNotice } from '../downloads/OfflineSearchStates';
+import { SearchLoadState } from './SearchLoadState';
 
 /** Keeps the first matching case above the keyboard. */
 const PLACE_LIMIT_WITH_CASES = 3;
@@ -26,17 +26,11 @@ export function SearchResultList({
   onSelectPlace,
   onSelectCase,
 }: SearchResultHandlers & { searchText: string }): ReactElement {
-  const { data, refetch, offlineCoverage } = useSearchResults(
+  const { data, error, refetch, offlineCoverage } = useSearchResults(
     searchText,
     onSelectCase ? ['places', 'cases'] : ['places'],
   );
-  if (!data) {
-    return offlineCoverage ? (
-      <NoOfflineMatchesState onRetry={refetch} />
-    ) : (
-      <ListSkeleton rowCount={3} />
-    );
-  }
+  if (!data) return <SearchLoadState error={error} onRetry={refetch} />;
 
   const cases = onSelectCase ? data.cases : [];
   const places = cases.length > 0 ? data.places.slice(0, PLACE_LIMIT_WITH_CASES) : data.places;
@@ -52,7 +46,9 @@ export function SearchResultList({
 
   return (
     <>
-      {offlineCoverage && <OfflineSearchNotice />}
+      {offlineCoverage && (
+        <Notice icon="phone-portrait-outline" message="Searching this phone only." />
+      )}
       {places.length > 0 && (
         <Section title="Places">
           <RowGroup>

@@ -8,6 +8,7 @@ import { ListSkeleton } from '@/components/common/Skeleton';
 import { useOpenSubmitCase } from '@/hooks/submissions/useOpenSubmitCase';
 import { useRecentSubmissions } from '@/hooks/submissions/useSubmissions';
 
+import { RetryNotice } from '../common/RetryNotice';
 import { SubmissionRow } from './CaseStatusRow';
 
 const SUMMARY_ROW_COUNT = 3;
@@ -15,23 +16,16 @@ const SUMMARY_ROW_COUNT = 3;
 export function SubmissionsSummary(): ReactElement {
   const navigation = useNavigation();
   const openSubmitCase = useOpenSubmitCase();
-  const { data, isLoading, isError, refetch } = useRecentSubmissions();
+  const { data, isLoading, isLoadingError, refetch } = useRecentSubmissions();
   const submissions = data?.items ?? [];
   const seeAllAction = { label: 'See all', onPress: () => navigation.navigate('Submissions') };
 
   return (
     <Section title="Your submissions" action={submissions.length > 0 ? seeAllAction : undefined}>
+      {isLoadingError && <RetryNotice message="Your submissions didn’t load." onRetry={refetch} />}
       <RowGroup>
         {isLoading && <ListSkeleton rowCount={1} />}
-        {isError && !data && (
-          <ListRow
-            kind="action"
-            icon="refresh"
-            title="Reload"
-            subtitle="Your submissions didn’t load."
-            onPress={refetch}
-          />
-        )}
+
         {submissions.slice(0, SUMMARY_ROW_COUNT).map((submission) => (
           <SubmissionRow key={submission.id} submission={submission} />
         ))}

@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 
 import { NEARBY_RADII_MI } from '@/constants/limits';
 import { useNearbyCases, useSearchResults } from '@/hooks/cases/useCaseQueries';
-import { useLibraryCases } from '@/hooks/library/useLibrary';
+import { useLibraryCases, useLibrarySync } from '@/hooks/library/useLibrary';
 import type { CaseSummary } from '@/models/case';
 import type { Coordinates } from '@/models/geo';
 import { EMPTY_FILTER } from '@/stores/filterStore';
 import { isListedCase } from '@/utils/case';
 
 import { EmptyState } from '../common/EmptyState';
-import { ErrorState } from '../common/ErrorState';
 import { PagedList } from '../common/PagedList';
 import { RowList } from '../common/RowList';
-import { ListSkeleton } from '../common/Skeleton';
+import { SyncBoundary } from '../common/SyncBoundary';
+import { SearchLoadState } from '../search/SearchLoadState';
 
 const RADIUS_MI = Math.max(...NEARBY_RADII_MI);
 
@@ -42,17 +42,20 @@ export function NearbyCandidates({
 }
 
 export function SavedCandidates({ renderRow }: CandidateListProps): ReactElement {
+  const query = useLibrarySync();
   return (
     <RowList
       label="Saved cases"
       items={useLibraryCases('saved').filter(isListedCase)}
       renderRow={renderRow}
       empty={
-        <EmptyState
-          scene="curiosity_cabinet"
-          title="Nothing saved yet"
-          message="Cases you save wait here, ready for a trip."
-        />
+        <SyncBoundary query={query}>
+          <EmptyState
+            scene="curiosity_cabinet"
+            title="Nothing saved yet"
+            message="Cases you save wait here, ready for a trip."
+          />
+        </SyncBoundary>
       }
     />
   );
@@ -64,24 +67,22 @@ export function SearchedCandidates({
 }: CandidateListProps & { searchText: string }): ReactElement {
   const { data, error, refetch } = useSearchResults(searchText, ['cases']);
 
-  function renderPlaceholder(): ReactElement {
-    if (data)
-      return (
-        <EmptyState
-          icon="search"
-          title="No matches"
-          message={`No case is named “${searchText}”. Check the spelling.`}
-        />
-      );
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <ListSkeleton rowCount={3} />;
-  }
-
   return (
     <RowList
       label="Matching cases"
       items={data?.cases ?? []}
       renderRow={renderRow}
-      empty={renderPlaceholder()}
+      empty={
+        data ? (
+          <EmptyState
+            icon="search"
+            title="No matches"
+            message={`No case is named “${searchText}”. Check the spelling.`}
+          />
+        ) : (
+          <SearchLoadState error={error} onRetry={refetch} />
+        )
+      }
     />
   );
 }

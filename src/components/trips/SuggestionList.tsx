@@ -11,6 +11,7 @@ import { formatDuration } from '@/utils/format';
 import { RowGroup } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
+import { RetryNotice } from '../common/RetryNotice';
 import { ListSkeleton } from '../common/Skeleton';
 import { CandidateRow } from './CandidateRow';
 
@@ -31,13 +32,7 @@ export function SuggestionList({
       error instanceof NetworkError
         ? 'Finding cases along the route needs a connection.'
         : getErrorMessage(error);
-    return (
-      <Notice
-        icon="cloud-offline-outline"
-        message={message}
-        action={{ label: 'Try again', onPress: refetch }}
-      />
-    );
+    return <RetryNotice message={message} onRetry={refetch} />;
   }
   if (!data) return <ListSkeleton rowCount={2} />;
 

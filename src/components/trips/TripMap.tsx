@@ -1,12 +1,15 @@
-import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement, useState } from 'react';
 
 import { CONTIGUOUS_US, REGION_ZOOM } from '@/constants/map';
+import { spacing } from '@/constants/theme';
 import { useRuntime } from '@/hooks/common/useRuntime';
 import { useOrigin } from '@/hooks/location/useOrigin';
 import { usePosition } from '@/hooks/location/usePosition';
-import type { CameraTarget, MapInsets, MapViewHandle } from '@/models/map';
+import type { CameraTarget, MapInsets, MapViewHandle, MapStatus } from '@/models/map';
 import type { Trip } from '@/models/trip';
 import { getRouteLegs, getTripBoundingBox, getTripWaypoints } from '@/utils/trip';
+
+import { MapFailureBadge } from '../mapView/MapFailureBadge';
 
 interface TripMapProps {
   trip: Trip;
@@ -17,6 +20,7 @@ interface TripMapProps {
 export function TripMap({ trip, insets }: TripMapProps): ReactElement {
   const { MapView } = useRuntime();
   const mapRef = useRef<MapViewHandle>(null);
+  const [status, setStatus] = useState<MapStatus>('ready');
   const userPosition = usePosition().data;
   const { origin } = useOrigin();
   const waypoints = useMemo(() => getTripWaypoints(trip), [trip]);
@@ -34,14 +38,18 @@ export function TripMap({ trip, insets }: TripMapProps): ReactElement {
   useEffect(() => fitCamera(), [bboxKey, insets.bottom]);
 
   return (
-    <MapView
-      ref={mapRef}
-      accessibilityLabel="Map of the route"
-      initialCamera={getCameraTarget()}
-      insets={insets}
-      waypoints={waypoints}
-      routeLegs={routeLegs}
-      userPosition={userPosition}
-    />
+    <>
+      <MapView
+        ref={mapRef}
+        accessibilityLabel="Map of the route"
+        initialCamera={getCameraTarget()}
+        insets={insets}
+        waypoints={waypoints}
+        routeLegs={routeLegs}
+        userPosition={userPosition}
+        onStatusChange={setStatus}
+      />
+      {status !== 'ready' && <MapFailureBadge top={insets.top - spacing.md} />}
+    </>
   );
 }

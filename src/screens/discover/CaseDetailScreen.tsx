@@ -4,6 +4,7 @@ import { CaseAccessCard } from '@/components/cases/CaseAccessCard';
 import { CaseActions } from '@/components/cases/CaseActions';
 import { CaseBadges } from '@/components/cases/CaseBadges';
 import { CaseHeading } from '@/components/cases/CaseHeading';
+import { CaseLoadScreen } from '@/components/cases/CaseLoadScreen';
 import { CaseLoadState } from '@/components/cases/CaseLoadState';
 import { CaseStory } from '@/components/cases/CaseStory';
 import { ListenButton } from '@/components/cases/ListenButton';
@@ -11,8 +12,6 @@ import { UnlistedCaseNotice } from '@/components/cases/UnlistedCaseNotice';
 import { CommentsLink } from '@/components/comments/CommentsLink';
 import { CoverScreen } from '@/components/common/CoverScreen';
 import { RoundButton } from '@/components/common/RoundButton';
-import { Screen } from '@/components/common/Screen';
-import { ScrollBody } from '@/components/common/ScrollBody';
 import { Text } from '@/components/common/Text';
 import { CaseMenu } from '@/components/moderation/CaseMenu';
 import { CaseCover } from '@/components/photos/CaseCover';
@@ -23,18 +22,12 @@ import type { ScreenProps } from '@/models/navigation';
 import { getCaseStatus, isFullCase } from '@/utils/case';
 
 export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>): ReactElement {
-  const { data: caseRecord, error, refetch } = useCase(route.params.caseId);
+  const query = useCase(route.params.caseId);
   const shareCase = useShareCase();
-  const loadState = <CaseLoadState error={error} onRetry={refetch} />;
 
-  if (!caseRecord) {
-    return (
-      <Screen>
-        <ScrollBody>{loadState}</ScrollBody>
-      </Screen>
-    );
-  }
+  if (!query.data) return <CaseLoadScreen query={query} />;
 
+  const caseRecord = query.data;
   const status = getCaseStatus(caseRecord);
   return (
     <CoverScreen
@@ -68,7 +61,7 @@ export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>): ReactEle
           )}
         </>
       ) : (
-        status !== 'unpublished' && loadState
+        status !== 'unpublished' && <CaseLoadState error={query.error} onRetry={query.refetch} />
       )}
     </CoverScreen>
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { CaseLoadScreen } from '@/components/cases/CaseLoadScreen';
 import { Notice } from '@/components/common/Notice';
 import { CaseEditor } from '@/components/submissions/CaseEditor';
-import { CaseLoadScreen } from '@/components/submissions/CaseLoadScreen';
 import { PossibleDuplicates } from '@/components/submissions/Duplicates';
 import { useImportedDraft } from '@/hooks/moderation/useModerationQueries';
 import type { ScreenProps } from '@/models/navigation';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { CaseLoadScreen } from '@/components/cases/CaseLoadScreen';
 import { CaseEditor } from '@/components/submissions/CaseEditor';
-import { CaseLoadScreen } from '@/components/submissions/CaseLoadScreen';
 import { useCaseReview } from '@/hooks/moderation/useModerationQueries';
 import type { ScreenProps } from '@/models/navigation';
 import { editCase } from '@/services/api/moderation';

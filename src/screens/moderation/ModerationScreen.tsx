@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RowGroup } from '@/components/common/Card';
 import { ListRow } from '@/components/common/ListRow';
-import { Notice } from '@/components/common/Notice';
+import { RetryNotice } from '@/components/common/RetryNotice';
 import { Screen } from '@/components/common/Screen';
 import { ScrollBody } from '@/components/common/ScrollBody';
 import { Section } from '@/components/common/Section';
@@ -25,14 +25,7 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): Rea
   return (
     <Screen title="Moderation">
       <ScrollBody>
-        {error && (
-          <Notice
-            tone="warning"
-            icon="alert-circle"
-            message={getErrorMessage(error)}
-            action={{ label: 'Retry', onPress: refetch }}
-          />
-        )}
+        {error && <RetryNotice message={getErrorMessage(error)} onRetry={refetch} />}
         <View style={styles.grid}>
           <QueueTile
             queueId="submissions"

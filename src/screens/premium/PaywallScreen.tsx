@@ -6,7 +6,6 @@ import { SceneArt } from '@/components/common/SceneArt';
 import { Text } from '@/components/common/Text';
 import { CheckoutControls } from '@/components/premium/CheckoutControls';
 import { PlanPicker } from '@/components/premium/PlanPicker';
-import { PlansPlaceholder } from '@/components/premium/PlansPlaceholder';
 import { PremiumBenefits } from '@/components/premium/PremiumBenefits';
 import { MAX_FREE_STOPS, MAX_TRIP_STOPS } from '@/constants/limits';
 import { spacing } from '@/constants/theme';
@@ -47,7 +46,7 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
         </Text>
       </View>
       <PremiumBenefits />
-      {plan ? (
+      {plan && (
         <>
           <PlanPicker plans={plans} selectedPlan={plan} onSelect={setChosenPlan} />
           <Text variant="caption" color="textSecondary" align="center">
@@ -55,8 +54,6 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
             least 24 hours before the next renewal. If your plan ends, you keep your trips.
           </Text>
         </>
-      ) : (
-        <PlansPlaceholder />
       )}
     </CoverScreen>
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { CaseLoadScreen } from '@/components/cases/CaseLoadScreen';
 import { Notice } from '@/components/common/Notice';
 import { CaseEditor } from '@/components/submissions/CaseEditor';
-import { CaseLoadScreen } from '@/components/submissions/CaseLoadScreen';
 import { useEditableSubmission } from '@/hooks/submissions/useSubmissions';
 import type { ScreenProps } from '@/models/navigation';
 import { editSubmission } from '@/services/api/submissions';
