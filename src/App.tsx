@@ -1,5 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
@@ -12,20 +10,12 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { CrashRecovery } from '@/components/app/CrashRecovery';
 import { ThemeProvider } from '@/components/app/ThemeProvider';
-import { fonts } from '@/constants/theme';
+import { FONT_ASSETS } from '@/constants/fontAssets';
 import { useAppTheme } from '@/hooks/common/useAppTheme';
 import { RuntimeContext } from '@/hooks/common/useRuntime';
 import type { AppDependencies } from '@/models/dependencies';
 import { AppShell } from '@/navigation/AppShell';
 import { createAppRuntime } from '@/runtime/appRuntime';
-
-const FONT_ASSETS = {
-  [fonts.serif]: require('../assets/fonts/Fraunces-SemiBold.ttf'),
-  [fonts.regular]: require('../assets/fonts/Inter-Regular.ttf'),
-  [fonts.semiBold]: require('../assets/fonts/Inter-SemiBold.ttf'),
-  ...Ionicons.font,
-  ...MaterialCommunityIcons.font,
-};
 
 void SplashScreen.preventAutoHideAsync();
 

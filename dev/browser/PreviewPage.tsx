@@ -1,6 +1,8 @@
+import { useFonts } from 'expo-font';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { FONT_ASSETS } from '@/constants/fontAssets';
 import type { LocationPermission } from '@/models/geo';
 
 import { DEFAULT_CONDITIONS, NETWORK_MODES } from '../simulation/deviceConditions';
@@ -21,14 +23,20 @@ function reinstallApp(): void {
 
 export function PreviewPage(): ReactElement {
   const conditions = useStore(previewConditions);
+  useFonts(FONT_ASSETS);
 
   return (
     <main className="preview">
       {/* In its own window, the app's dimensions, modals and sheets are those of a phone. */}
       <iframe title="Lorepike" src={window.location.href} />
       <aside>
-        <h1>Lorepike preview</h1>
-        <p>These controls stand in for the phone.</p>
+        <header>
+          <h1>Lorepike</h1>
+          <p>
+            These controls stand in for the phone. Sign in as <b>free</b>, <b>premium</b> or{' '}
+            <b>moderator</b>@lorepike.test. The terminal prints the code.
+          </p>
+        </header>
         <PositionControl />
         <RadioGroup
           label="Location permission"

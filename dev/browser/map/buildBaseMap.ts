@@ -47,6 +47,11 @@ function unwrapAntimeridian(country: Feature): Feature {
   return { ...country, geometry: { type: 'MultiPolygon', coordinates } };
 }
 
+/** Four decimals of a degree are about 10 m, which is finer than the atlases. */
+function roundNumber(_key: string, value: unknown): unknown {
+  return typeof value === 'number' ? Number(value.toFixed(4)) : value;
+}
+
 const us = readAtlas<'counties' | 'states' | 'nation'>('us-atlas/counties-10m.json');
 const world = readAtlas<'countries'>('world-atlas/countries-50m.json');
 
@@ -73,5 +78,5 @@ const sources: Record<string, GeoJSON> = {
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const [id, data] of Object.entries(sources)) {
-  writeFileSync(path.join(OUTPUT_DIRECTORY, `${id}.geojson`), JSON.stringify(data));
+  writeFileSync(path.join(OUTPUT_DIRECTORY, `${id}.geojson`), JSON.stringify(data, roundNumber));
 }
