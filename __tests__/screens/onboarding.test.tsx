@@ -2,7 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { getCaseLink } from '@/utils/links';
 
-import { openDeepLink, pressButton, renderApp, restartApp, server, setUpApp } from '../support';
+import {
+  expectCaseTitles,
+  openDeepLink,
+  openTab,
+  pressButton,
+  renderApp,
+  restartApp,
+  server,
+  setUpApp,
+} from '../support';
 
 setUpApp();
 
@@ -58,4 +67,15 @@ it('goes back to the map from a case that a link opened', async () => {
   await pressButton('Back');
 
   expect(await screen.findByRole('tab', { name: 'Map' })).toBeSelected();
+});
+
+it('starts Nearby from a suggested town', async () => {
+  await server.createCase({ title: 'The Roswell Incident', lat: 33.39, lng: -104.52 });
+  await renderApp({ isOnboarded: false });
+  for (const name of ['Accept', 'Not now', 'Search for a place']) await pressButton(name);
+
+  await pressButton(/^Roswell/);
+
+  await openTab('Nearby');
+  await expectCaseTitles(['The Roswell Incident']);
 });

@@ -52,9 +52,9 @@
   height: min(844px, 100vh - 48px);
   border: 10px solid #05050c;
   border-radius: 54px;
-/* Covers the light fringe of the clipped corners. */
-outline: 2px solid #05050c;
-outline-offset: -11px;
+  /* Covers the light fringe of the clipped corners. */
+  outline: 2px solid #05050c;
+  outline-offset: -11px;
   box-shadow:
     0 0 0 2px #55556a,
     0 24px 60px #0008;

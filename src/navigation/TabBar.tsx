@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Fade } from '@/components/common/Fade';
 import { Glass } from '@/components/common/Glass';
 import { Icon } from '@/components/common/Icon';
+import { TabBarMask } from '@/components/common/TabBarMask';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { TAB_BAR_HEIGHT } from '@/constants/layout';
@@ -22,23 +22,13 @@ const TAB_ICONS = {
   Profile: 'person-circle',
 } as const satisfies Record<keyof TabParamList, IoniconName>;
 
-/** Fades a scrolling list out behind the bar, so that no text shows below it. */
-function ListEdgeMask({ height }: { height: number }): ReactElement {
-  const styles = useStyles(createStyles);
-  return (
-    <View style={[styles.mask, { height }]}>
-      <Fade color="background" edge="bottom" style={styles.maskFade} />
-    </View>
-  );
-}
-
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles(createStyles);
   const bottom = useTabBarOffset();
   const isMapShown = state.routes[state.index]?.name === 'Map';
   return (
     <>
-      {!isMapShown && <ListEdgeMask height={bottom + TAB_BAR_HEIGHT / 2} />}
+      {!isMapShown && <TabBarMask />}
       <Glass role="tablist" style={[styles.bar, { bottom }]}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
@@ -67,8 +57,6 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    mask: { position: 'absolute', bottom: 0, width: '100%', backgroundColor: colors.background },
-    maskFade: { bottom: '100%', height: TAB_BAR_HEIGHT / 2 + spacing.lg },
     bar: {
       position: 'absolute',
       left: spacing.lg,

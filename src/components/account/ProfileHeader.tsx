@@ -13,6 +13,9 @@ import { Avatar } from '../common/Avatar';
 import { RoundButton } from '../common/RoundButton';
 import { Text } from '../common/Text';
 
+/** The longest name that fits on one line at the larger size. */
+const LARGE_NAME_MAX_LENGTH = 13;
+
 export function ProfileHeader({ user }: { user: User | null }): ReactElement {
   const navigation = useNavigation();
   const isCompact = useIsCompactScreen();
@@ -26,13 +29,12 @@ export function ProfileHeader({ user }: { user: User | null }): ReactElement {
       <View style={styles.titles}>
         <Text
           role="heading"
-          variant={isCompact ? 'heading' : 'title'}
+          variant={isCompact || displayName.length > LARGE_NAME_MAX_LENGTH ? 'heading' : 'title'}
           numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
         >
           {displayName}
         </Text>
-        <Text variant="small" color="textSecondary">
+        <Text variant="small" color="textSecondary" maxFontSizeMultiplier={1.4}>
           {user
             ? joinDetails(
                 `${foundCount} Found`,

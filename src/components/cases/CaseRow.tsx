@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
@@ -8,6 +8,7 @@ import { getCaseStatus } from '@/utils/case';
 import { formatDistance } from '@/utils/format';
 
 import { Badge } from '../common/Badge';
+import { SplitRow } from '../common/SplitRow';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { WrapRow } from '../common/WrapRow';
@@ -20,59 +21,41 @@ interface CaseRowProps {
   distanceM?: number;
   /** Defaults to opening Case Detail. */
   onPress?: (caseSummary: CaseSummary) => void;
-  /** A badge or a button at the trailing edge, outside the row's own touch target. */
-  accessory?: ReactNode;
 }
 
 export const CaseRow = memo(function CaseRow({
   caseSummary,
   distanceM,
   onPress,
-  accessory,
 }: CaseRowProps): ReactElement {
   const openCase = useOpenCase();
   const handlePress = onPress ?? openCase;
   return (
-    <View style={styles.row}>
-      <Touchable onPress={() => handlePress(caseSummary)} style={styles.target}>
-        <CaseThumbnail caseSummary={caseSummary} size={62} />
-        <View style={styles.details}>
-          <View style={styles.titleLine}>
-            <Text testID="case-title" variant="label" numberOfLines={2} style={styles.title}>
-              {caseSummary.title}
-            </Text>
-            {distanceM !== undefined && (
-              <Text variant="smallLabel">{formatDistance(distanceM)}</Text>
-            )}
-          </View>
-          <Text variant="small" color="textSecondary" numberOfLines={1}>
+    <Touchable onPress={() => handlePress(caseSummary)} style={styles.row}>
+      <CaseThumbnail caseSummary={caseSummary} size={66} />
+      <View style={styles.details}>
+        <Text testID="case-title" variant="label" numberOfLines={3}>
+          {caseSummary.title}
+        </Text>
+        <SplitRow>
+          <Text variant="small" color="textSecondary">
             {caseSummary.locality}
           </Text>
-          <WrapRow>
-            <CategoryLabel category={caseSummary.category} />
-            {getCaseStatus(caseSummary) === 'unpublished' && (
-              <Badge tone="error" label="No longer listed" />
-            )}
-            <LibraryBadges caseId={caseSummary.id} />
-          </WrapRow>
-        </View>
-      </Touchable>
-      {accessory}
-    </View>
+          {distanceM !== undefined && <Text variant="smallLabel">{formatDistance(distanceM)}</Text>}
+        </SplitRow>
+        <WrapRow>
+          <CategoryLabel category={caseSummary.category} />
+          {getCaseStatus(caseSummary) === 'unpublished' && (
+            <Badge tone="error" label="No longer listed" />
+          )}
+          <LibraryBadges caseId={caseSummary.id} />
+        </WrapRow>
+      </View>
+    </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: spacing.md },
-  target: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingLeft: spacing.md,
-    paddingVertical: spacing.md,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   details: { flex: 1, gap: 2 },
-  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  title: { flex: 1 },
 });

@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { ACCESS_TYPE_DETAILS } from '@/constants/caseLabels';
 import { CATEGORIES, CATEGORY_DETAILS } from '@/constants/categories';
-import { categoryFills, spacing } from '@/constants/theme';
-import { useStores } from '@/hooks/common/useRuntime';
+import { categoryFills } from '@/constants/theme';
 import type { CaseFilter, Category } from '@/models/case';
 
 import { Chip } from '../common/Chip';
 
-interface FilterChipsProps {
+export interface FilterChipsProps {
   filter: CaseFilter;
   onChange: (filter: CaseFilter) => void;
 }
@@ -44,24 +41,3 @@ export function FilterChips({ filter, onChange }: FilterChipsProps): ReactElemen
     </>
   );
 }
-
-/** The scrolling row of chips for the filter that Map and Nearby share. */
-export function FilterBar(): ReactElement {
-  const filterStore = useStores().filter;
-  const filter = useStore(filterStore);
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.content}
-    >
-      <FilterChips filter={filter} onChange={filterStore.setState} />
-    </ScrollView>
-  );
-}
-
-const styles = StyleSheet.create({
-  bar: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -27,14 +27,10 @@ export function ListenButton({ fullCase }: { fullCase: Case }): ReactElement {
 
 const styles = StyleSheet.create({
   target: {
-    // As wide as "Listen", so that the row does not wrap differently while it reads "Stop".
-    minWidth: 76,
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     gap: 6,
-    marginLeft: 'auto',
     marginVertical: -spacing.sm,
   },
 });

@@ -9,11 +9,12 @@ import { useCurrentUserId, useRequireSignIn } from '@/hooks/account/useSession';
 import {
   useBlockUser,
   useDeleteComment,
-  useModerateComment,
   useReportComment,
 } from '@/hooks/comments/useCommentMutations';
 import { useIsModerator } from '@/hooks/moderation/useModerationQueries';
 import type { CaseComment } from '@/models/community';
+
+import { HideCommentDialog } from './HideCommentDialog';
 
 const COMMENT_REPORT_REASONS = [
   'Spam',
@@ -101,19 +102,6 @@ function DeleteCommentDialog({ comment, onClose }: CommentMenuProps): ReactEleme
       message="This can’t be undone."
       confirmLabel="Delete"
       onConfirm={deletion.mutate}
-      onClose={onClose}
-    />
-  );
-}
-
-export function HideCommentDialog({ comment, onClose }: CommentMenuProps): ReactElement {
-  const hide = useModerateComment(comment.id, 'hide');
-  return (
-    <DestructiveDialog
-      title="Hide this comment?"
-      message={`Only ${comment.authorName} will still see it. This can’t be undone.`}
-      confirmLabel="Hide comment"
-      onConfirm={hide.mutate}
       onClose={onClose}
     />
   );

@@ -1,9 +1,18 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+  useWindowDimensions,
+} from 'react-native';
 
 import { Avatar } from '@/components/common/Avatar';
 import { Text } from '@/components/common/Text';
 import { spacing } from '@/constants/theme';
+
+/** Larger text needs the avatar's width for the name. */
+const AVATAR_MAX_FONT_SCALE = 1.5;
 
 interface UserLineProps extends PropsWithChildren {
   displayName: string;
@@ -13,11 +22,12 @@ interface UserLineProps extends PropsWithChildren {
 
 /** A user's avatar and name. `children` sit at the trailing edge. */
 export function UserLine({ displayName, detail, style, children }: UserLineProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.line, style]}>
-      <Avatar displayName={displayName} size={38} />
+      {fontScale <= AVATAR_MAX_FONT_SCALE && <Avatar displayName={displayName} size={38} />}
       <View style={styles.text}>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2}>
           {displayName}
         </Text>
         <Text variant="caption" color="textSecondary">

@@ -1,27 +1,27 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-
-import { spacing } from '@/constants/theme';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, type ButtonProps } from './Button';
+import { WrapRow } from './WrapRow';
 
-/** Two buttons of equal width, side by side. */
-export function ButtonPair({
-  leading,
-  trailing,
-}: {
+/** Two fit across a card on the smallest phone at the default text size. */
+const MIN_BUTTON_WIDTH = 120;
+
+interface ButtonPairProps {
   leading: ButtonProps;
   trailing: ButtonProps;
-}): ReactElement {
-  return (
-    <View style={styles.row}>
-      <Button {...leading} style={styles.button} />
-      <Button {...trailing} style={styles.button} />
-    </View>
-  );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
-});
+/** Two buttons of equal width, side by side. Larger text stacks them. */
+export function ButtonPair({ leading, trailing }: ButtonPairProps): ReactElement {
+  const buttonStyle = {
+    flexGrow: 1,
+    flexBasis: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale,
+  };
+  return (
+    <WrapRow>
+      <Button {...leading} style={buttonStyle} />
+      <Button {...trailing} style={buttonStyle} />
+    </WrapRow>
+  );
+}

@@ -54,7 +54,12 @@ export function Dialog({
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     visibleArea: { flex: 1 },
-    dialog: { maxHeight: '100%', borderRadius: radii.sheet, backgroundColor: colors.surface },
+    dialog: {
+      maxHeight: '96%',
+      marginHorizontal: spacing.lg,
+      borderRadius: radii.sheet,
+      backgroundColor: colors.surface,
+    },
     content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
     buttons: { gap: spacing.xs, marginTop: spacing.sm },
   });

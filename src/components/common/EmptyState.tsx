@@ -49,7 +49,7 @@ const createStyles = ({ colors }: Theme) =>
       paddingVertical: spacing.xl,
     },
     scene: { width: 148, height: 148, borderRadius: 74, marginBottom: spacing.md },
-    compactContainer: { paddingHorizontal: 0, paddingVertical: spacing.xs },
+    compactContainer: { paddingHorizontal: 0, paddingVertical: spacing.sm },
     compactScene: { width: 84, height: 84, marginBottom: 0 },
     glyph: {
       width: 72,

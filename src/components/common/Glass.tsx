@@ -30,7 +30,7 @@ export function Glass({ style, ...props }: ViewProps): ReactElement {
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     outline: { borderWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
-    fill: { backgroundColor: colors.glass, boxShadow: `0 3px 10px ${colors.shadow}` },
+    fill: { backgroundColor: colors.surface, boxShadow: `0 3px 10px ${colors.shadow}` },
     tint: { backgroundColor: colors.glassTint },
     clipped: { overflow: 'hidden' },
   });

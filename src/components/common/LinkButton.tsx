@@ -31,7 +31,9 @@ const styles = StyleSheet.create({
   target: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
     marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
     justifyContent: 'center',
   },
 });

@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type ColorName } from '@/constants/theme';
 import type { IconName } from '@/models/icon';
 
 import { Icon } from './Icon';
+import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -21,7 +22,6 @@ export interface ListRowProps {
   subtitle?: string;
   /** Secondary text at the trailing edge. */
   value?: string;
-  trailing?: ReactNode;
   /** A "navigation" row opens another screen and shows a chevron. */
   kind?: keyof typeof KIND_COLORS;
   isDisabled?: boolean;
@@ -33,7 +33,6 @@ export function ListRow({
   icon,
   subtitle,
   value,
-  trailing,
   kind = 'navigation',
   isDisabled,
 }: ListRowProps): ReactElement {
@@ -46,21 +45,22 @@ export function ListRow({
     >
       {icon && <Icon name={icon} color={KIND_COLORS[kind].icon} />}
       <View style={styles.text}>
-        <Text variant="label" color={KIND_COLORS[kind].title}>
-          {title}
-        </Text>
+        <SplitRow>
+          <Text variant="label" color={KIND_COLORS[kind].title}>
+            {title}
+          </Text>
+          {value !== undefined && (
+            <Text variant="small" color="textSecondary">
+              {value}
+            </Text>
+          )}
+        </SplitRow>
         {subtitle !== undefined && (
           <Text variant="small" color="textSecondary">
             {subtitle}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text variant="small" color="textSecondary">
-          {value}
-        </Text>
-      )}
-      {trailing}
       {kind === 'navigation' && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Touchable>
   );

@@ -6,6 +6,8 @@ import { spacing, type Theme } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/common/useBottomInset';
 import { useStyles } from '@/hooks/common/useTheme';
 
+import { Fade } from './Fade';
+
 interface ScrollBodyProps extends ScrollViewProps {
   /** Pinned below the content, and above the keyboard while that is open. */
   footer?: ReactNode;
@@ -34,6 +36,7 @@ export function ScrollBody({
           offset={{ opened: bottomInset }}
           style={[styles.footer, { paddingBottom: bottomInset }]}
         >
+          <Fade color="background" edge="bottom" style={styles.footerFade} />
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={styles.footerContent}
@@ -50,5 +53,6 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
     footer: { backgroundColor: colors.background },
+    footerFade: { bottom: '100%', height: spacing.lg },
     footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   });

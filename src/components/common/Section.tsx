@@ -5,6 +5,7 @@ import { spacing } from '@/constants/theme';
 import type { Action } from '@/models/action';
 
 import { LinkButton } from './LinkButton';
+import { SplitRow } from './SplitRow';
 import { Text } from './Text';
 
 interface SectionProps extends PropsWithChildren {
@@ -15,19 +16,17 @@ interface SectionProps extends PropsWithChildren {
 export function Section({ title, action, children }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>
-      <View style={styles.header}>
-        <Text role="heading" variant="section" style={styles.title}>
+      <SplitRow>
+        <Text role="heading" variant="section">
           {title}
         </Text>
         {action && <LinkButton {...action} subject={title} />}
-      </View>
+      </SplitRow>
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.xs },
-  title: { flex: 1 },
+  section: { gap: spacing.sm, marginTop: spacing.xs },
 });

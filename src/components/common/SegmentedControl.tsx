@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, radii, type Theme } from '@/constants/theme';
+import { MIN_TOUCH_SIZE, radii, type Theme, spacing } from '@/constants/theme';
 import { useStyles } from '@/hooks/common/useTheme';
 
 import { Text } from './Text';
@@ -42,6 +42,8 @@ export function SegmentedControl<Value extends string | number>({
             variant="smallLabel"
             color={option.value === value ? 'text' : 'textSecondary'}
             align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={1.3}
           >
             {option.label}
@@ -55,7 +57,12 @@ export function SegmentedControl<Value extends string | number>({
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     track: { flexDirection: 'row', borderRadius: radii.button, backgroundColor: colors.track },
-    segment: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+    segment: {
+      flex: 1,
+      minHeight: MIN_TOUCH_SIZE,
+      justifyContent: 'center',
+      paddingHorizontal: spacing.xs,
+    },
     thumb: {
       position: 'absolute',
       inset: 3,

@@ -51,7 +51,7 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactElem
       <RowGroup>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>
-            <SkeletonBlock width={62} height={62} />
+            <SkeletonBlock width={66} height={66} />
             <View style={styles.lines}>
               <SkeletonBlock width="70%" />
               <SkeletonBlock width="45%" height={11} />

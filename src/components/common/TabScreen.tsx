@@ -20,7 +20,7 @@ export function TabScreen({ title, subtitle, actions, children }: TabScreenProps
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Text role="heading" variant="display" maxFontSizeMultiplier={1.2}>
+          <Text role="heading" variant="display">
             {title}
           </Text>
           {subtitle}

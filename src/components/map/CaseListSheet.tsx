@@ -16,6 +16,7 @@ import { EmptyState } from '../common/EmptyState';
 import { PagedList } from '../common/PagedList';
 import { SheetFrame } from '../common/SheetFrame';
 import { SheetHeader } from '../common/SheetHeader';
+import { TabBarMask } from '../common/TabBarMask';
 
 const SNAP_POINTS = ['66%', '100%'];
 
@@ -38,25 +39,28 @@ export function CaseListSheet({ title, bbox, onClose }: CaseListSheetProps): Rea
     : { label: 'Back to the map', onPress: onClose };
 
   return (
-    <SheetFrame snapPoints={SNAP_POINTS} enableDynamicSizing={false} onClose={onClose}>
-      <View style={styles.header}>
-        <SheetHeader title={title} onClose={onClose} />
-      </View>
-      <PagedList
-        label={title}
-        query={query}
-        renderScrollComponent={SheetScrollView}
-        renderRow={(caseSummary) => <CaseRow caseSummary={caseSummary} />}
-        empty={
-          <EmptyState
-            icon="map-outline"
-            title="Nothing strange here"
-            message="Zoom out or move the map."
-            action={emptyAction}
-          />
-        }
-      />
-    </SheetFrame>
+    <>
+      <SheetFrame snapPoints={SNAP_POINTS} enableDynamicSizing={false} onClose={onClose}>
+        <View style={styles.header}>
+          <SheetHeader title={title} onClose={onClose} />
+        </View>
+        <PagedList
+          label={title}
+          query={query}
+          renderScrollComponent={SheetScrollView}
+          renderRow={(caseSummary) => <CaseRow caseSummary={caseSummary} />}
+          empty={
+            <EmptyState
+              icon="map-outline"
+              title="Nothing strange here"
+              message="Zoom out or move the map."
+              action={emptyAction}
+            />
+          }
+        />
+      </SheetFrame>
+      <TabBarMask />
+    </>
   );
 }
 

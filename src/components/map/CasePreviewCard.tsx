@@ -37,25 +37,34 @@ export function CasePreviewCard({ caseSummary, onClose }: CasePreviewCardProps):
   const { isSaved, toggleSaved } = useSaveToggle(caseSummary);
   useBackHandler(onClose, useIsFocused());
 
+  const badges = (
+    <WrapRow>
+      <CategoryLabel category={caseSummary.category} />
+      <Badge {...VERIFICATION_DETAILS[caseSummary.verification]} />
+      <LibraryBadges caseId={caseSummary.id} />
+    </WrapRow>
+  );
+
   return (
     <Glass style={styles.card}>
       <Touchable onPress={() => openCase(caseSummary)} style={styles.summary}>
         <CaseThumbnail caseSummary={caseSummary} size={isCompact ? 52 : 80} />
         <View style={styles.details}>
-          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          <Text
+            variant={isCompact ? 'section' : 'heading'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
+          >
             {caseSummary.title}
           </Text>
-          <Text variant="small" color="textSecondary" numberOfLines={2}>
+          <Text variant="small" color="textSecondary" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {joinDetails(caseSummary.locality, distanceLabel)}
           </Text>
-          <WrapRow>
-            <CategoryLabel category={caseSummary.category} />
-            <Badge {...VERIFICATION_DETAILS[caseSummary.verification]} />
-            <LibraryBadges caseId={caseSummary.id} />
-          </WrapRow>
+          {!isCompact && badges}
         </View>
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </Touchable>
+      {isCompact && badges}
       <View style={styles.buttons}>
         <Button
           icon="navigate"

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
 
-import { FilterBar } from '../cases/FilterChips';
+import { SharedFilterBar } from '../cases/FilterBar';
 import { Glass } from '../common/Glass';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -17,7 +17,7 @@ interface MapControlsProps {
 export function MapControls({ onSearchPress }: MapControlsProps): ReactElement {
   return (
     <View style={styles.controls}>
-      <FilterBar />
+      <SharedFilterBar />
       <Glass style={styles.searchGlass}>
         <Touchable onPress={onSearchPress} style={styles.searchTarget}>
           <Icon name="search" size={20} color="textSecondary" />

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { HideCommentDialog } from '@/components/comments/CommentMenu';
 import { UserLine } from '@/components/comments/UserLine';
 import { Badge } from '@/components/common/Badge';
 import { ButtonPair } from '@/components/common/ButtonPair';
@@ -17,6 +16,7 @@ import type { ReportedComment } from '@/models/moderation';
 import { listReportedComments } from '@/services/api/moderationQueues';
 import { formatCount, formatTimeAgo, joinDetails } from '@/utils/format';
 
+import { HideCommentDialog } from '../comments/HideCommentDialog';
 import { SuspensionButton } from './SuspensionButton';
 
 export function CommentQueue(): ReactElement {

@@ -17,10 +17,11 @@ export function LegalLinks(): ReactElement {
       </Text>
       <WrapRow style={styles.links}>
         <LinkButton
-          label="Terms"
+          label="Terms of Use"
           onPress={() => navigation.navigate('Document', { documentId: 'terms' })}
         />
-        <Text variant="caption" color="textSecondary">
+        <Text variant="small" color="textSecondary">
+          {' '}
           and
         </Text>
         <LinkButton

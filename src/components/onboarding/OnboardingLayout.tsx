@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { darkTheme, radii, spacing } from '@/constants/theme';
+import { useIsCompactScreen } from '@/hooks/common/useIsCompactScreen';
 import type { CoverScene } from '@/models/case';
 
 import { ThemeProvider } from '../app/ThemeProvider';
@@ -20,6 +21,7 @@ interface OnboardingLayoutProps extends PropsWithChildren {
 /** A night scene under the wordmark, with a card at the bottom. It is dark in both appearances. */
 export function OnboardingLayout({ scene, title, children }: OnboardingLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactScreen();
   const isFocused = useIsFocused();
   return (
     <ThemeProvider theme={darkTheme}>
@@ -36,11 +38,11 @@ export function OnboardingLayout({ scene, title, children }: OnboardingLayoutPro
           Lorepike
         </Text>
         <View style={styles.art}>
-          <SceneArt scene={scene} contentPosition="top" />
+          <SceneArt scene={scene} contentPosition={{ top: '20%' }} />
           <Fade color="night" edge="top" style={styles.topFade} />
           <Fade color="night" edge="bottom" style={styles.bottomFade} />
         </View>
-        <View style={styles.card}>
+        <View style={[styles.card, isCompact && styles.compactCard]}>
           <Text role="heading" variant="heading" align="center">
             {title}
           </Text>
@@ -65,4 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: darkTheme.colors.surface,
   },
+  compactCard: { gap: spacing.md, padding: spacing.lg },
 });

@@ -9,6 +9,8 @@ import { radii, spacing } from '@/constants/theme';
 import type { Case, CaseSummary } from '@/models/case';
 import { isFullCase, isListedCase } from '@/utils/case';
 
+import { WrapRow } from '../common/WrapRow';
+import { LibraryBadges } from '../library/LibraryBadges';
 import { CasePhoto } from './CasePhoto';
 import { PhotoCounter } from './PhotoCounter';
 import { PhotoViewer } from './PhotoViewer';
@@ -26,6 +28,10 @@ export function CaseCover({ caseRecord }: { caseRecord: Case | CaseSummary }): R
           isPublic={isListedCase(caseRecord)}
         />
       )}
+      {/* Over the picture, so that a new badge never moves the actions below. */}
+      <WrapRow style={styles.badges}>
+        <LibraryBadges caseId={caseRecord.id} />
+      </WrapRow>
     </>
   );
 }
@@ -78,6 +84,7 @@ function PhotoPager({
 }
 
 const styles = StyleSheet.create({
+  badges: { position: 'absolute', left: spacing.lg, bottom: radii.sheet + spacing.md },
   page: { height: '100%' },
   fade: { top: 0, height: 110, opacity: 0.6 },
   counter: { position: 'absolute', right: spacing.lg, bottom: radii.sheet + spacing.md },

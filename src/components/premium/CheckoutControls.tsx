@@ -39,8 +39,7 @@ const FAILURE_NOTICES: Record<CheckoutFailure, { tone: Tone; message: string }> 
 /** Subscribe and Restore. On success it closes the paywall and runs the action that opened it. */
 export function CheckoutControls({ plan }: { plan: Plan | undefined }): ReactElement {
   const navigation = useNavigation();
-  const verb =
-    useWindowDimensions().fontScale > LONG_LABEL_MAX_FONT_SCALE ? 'Pay' : 'Subscribe for';
+  const isLargeText = useWindowDimensions().fontScale > LONG_LABEL_MAX_FONT_SCALE;
   const { showToast } = useToast();
   const completeGate = useCompleteGate(useStores().afterPurchase);
   const { failure, isPending, purchasePlan, restorePurchase } = useCheckout(() => {
@@ -59,7 +58,11 @@ export function CheckoutControls({ plan }: { plan: Plan | undefined }): ReactEle
       )}
       {plan ? (
         <Button
-          label={`${verb} ${plan.priceLabel} a ${plan.period}`}
+          label={
+            isLargeText
+              ? `Subscribe ${plan.period}ly`
+              : `Subscribe for ${plan.priceLabel} a ${plan.period}`
+          }
           isLoading={isPending}
           onPress={() => purchasePlan(plan.id)}
         />

@@ -41,9 +41,7 @@ export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps): 
                 color={isSelected ? 'link' : 'textSecondary'}
               />
             </View>
-            <Text variant="heading" maxFontSizeMultiplier={1.4}>
-              {plan.priceLabel}
-            </Text>
+            <Text variant="heading">{plan.priceLabel}</Text>
             <WrapRow>
               <Text variant="small" color="textSecondary">
                 a {plan.period}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useCurrentUser } from '@/hooks/account/useSession';
 import { formatDate } from '@/utils/format';
 
-import { ArtBanner } from './ArtBanner';
+import { ArtBanner } from '../common/ArtBanner';
 
 /** The user's plan, or the way to the paywall. */
 export function PremiumBanner(): ReactElement {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import type { Origin } from '@/hooks/location/useOrigin';
@@ -13,12 +13,13 @@ interface OriginLineProps {
   prefix: string;
   origin: Origin;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function OriginLine({ prefix, origin, onPress }: OriginLineProps): ReactElement {
+export function OriginLine({ prefix, origin, onPress, style }: OriginLineProps): ReactElement {
   const fallbackLabel = origin.status === 'locating' ? 'your location' : 'a place you choose';
   return (
-    <WrapRow style={styles.line}>
+    <WrapRow style={[styles.line, style]}>
       <Text variant="small" color="textSecondary">
         {prefix}
       </Text>

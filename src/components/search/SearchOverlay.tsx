@@ -6,12 +6,12 @@ import { spacing, type Theme } from '@/constants/theme';
 import { useSearchText } from '@/hooks/common/useSearchText';
 import { useStyles } from '@/hooks/common/useTheme';
 
-import { EmptyState } from '../common/EmptyState';
 import { LinkButton } from '../common/LinkButton';
 import { Overlay } from '../common/Overlay';
 import { ScrollBody } from '../common/ScrollBody';
 import { SearchField } from '../common/SearchField';
 import { SearchResultList, type SearchResultHandlers } from './SearchResultList';
+import { SuggestedPlaceGrid } from './SuggestedPlaceGrid';
 
 interface SearchOverlayProps extends PropsWithChildren<SearchResultHandlers> {
   onClose: () => void;
@@ -45,19 +45,11 @@ export function SearchOverlay({
           </View>
           <LinkButton label="Cancel" onPress={onClose} />
         </View>
-        <ScrollBody>
+        <ScrollBody keyboardDismissMode="on-drag">
           {searchText === '' ? (
             <>
               {children}
-              <EmptyState
-                icon="compass-outline"
-                title="Where to?"
-                message={
-                  includesCases
-                    ? 'Search for a US town, a ZIP code or the name of a case.'
-                    : 'Search for a US town or ZIP code.'
-                }
-              />
+              <SuggestedPlaceGrid onSelect={handlers.onSelectPlace} />
             </>
           ) : (
             <SearchResultList searchText={searchText} {...handlers} />

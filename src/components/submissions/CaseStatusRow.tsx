@@ -6,11 +6,10 @@ import { Badge, type BadgeProps } from '@/components/common/Badge';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { CASE_STATUS_DETAILS } from '@/constants/communityLabels';
 import { spacing } from '@/constants/theme';
-import { useOpenCase } from '@/hooks/cases/useCaseActions';
-import type { Case, CaseSummary } from '@/models/case';
-import { formatTimeAgo } from '@/utils/format';
+import type { CaseSummary } from '@/models/case';
+
+import { WrapRow } from '../common/WrapRow';
 
 const THUMBNAIL_SIZE = 44;
 
@@ -39,15 +38,14 @@ export function CaseStatusRow({
           <Text variant="label" numberOfLines={2}>
             {caseSummary.title}
           </Text>
-          <Text variant="small" color="textSecondary" numberOfLines={2}>
-            {detail}
-          </Text>
+          <WrapRow>
+            <Text variant="small" color="textSecondary">
+              {detail}
+            </Text>
+            {badge && <Badge {...badge} />}
+          </WrapRow>
         </View>
-        {badge ? (
-          <Badge {...badge} />
-        ) : (
-          <Icon name="chevron-forward" size={18} color="textSecondary" />
-        )}
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
       </View>
       {problem !== undefined && (
         <Text variant="small" color="error" numberOfLines={3} style={styles.problem}>
@@ -58,22 +56,9 @@ export function CaseStatusRow({
   );
 }
 
-export function SubmissionRow({ submission }: { submission: Case }): ReactElement {
-  const openCase = useOpenCase();
-  return (
-    <CaseStatusRow
-      caseSummary={submission}
-      detail={`Sent ${formatTimeAgo(submission.createdAt)}`}
-      problem={submission.rejectReason ?? undefined}
-      badge={CASE_STATUS_DETAILS[submission.status]}
-      onPress={() => openCase(submission)}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, padding: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  text: { flex: 1, gap: 2 },
   problem: { marginLeft: THUMBNAIL_SIZE + spacing.md },
 });

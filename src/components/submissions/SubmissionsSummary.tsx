@@ -9,7 +9,7 @@ import { useOpenSubmitCase } from '@/hooks/submissions/useOpenSubmitCase';
 import { useRecentSubmissions } from '@/hooks/submissions/useSubmissions';
 
 import { RetryNotice } from '../common/RetryNotice';
-import { SubmissionRow } from './CaseStatusRow';
+import { SubmissionRow } from './SubmissionRow';
 
 const SUMMARY_ROW_COUNT = 3;
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import type { Trip } from '@/models/trip';
@@ -7,11 +7,12 @@ import { EMPTY_FILTER } from '@/stores/filterStore';
 import { formatDuration } from '@/utils/format';
 import { getTripWaypoints } from '@/utils/trip';
 
-import { FilterChips } from '../cases/FilterChips';
+import { FilterBar } from '../cases/FilterBar';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Text } from '../common/Text';
+import { WrapRow } from '../common/WrapRow';
 import { SuggestionList } from './SuggestionList';
 
 const DEFAULT_MAX_DETOUR_S = 3600;
@@ -37,7 +38,7 @@ export function AlongTheWay({ trip }: { trip: Trip }): ReactElement {
   }
   return (
     <Section title="Along the way">
-      <View style={styles.detour}>
+      <WrapRow>
         <Text variant="small" color="textSecondary">
           Detour up to
         </Text>
@@ -49,23 +50,16 @@ export function AlongTheWay({ trip }: { trip: Trip }): ReactElement {
             onChange={setMaxDetourS}
           />
         </View>
+      </WrapRow>
+      <View style={styles.filterBar}>
+        <FilterBar filter={filter} onChange={setFilter} />
       </View>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.chipBar}
-        contentContainerStyle={styles.chips}
-      >
-        <FilterChips filter={filter} onChange={setFilter} />
-      </ScrollView>
       <SuggestionList trip={trip} query={{ filter, maxDetourS }} />
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  detour: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  detourOptions: { flex: 1 },
-  chipBar: { marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  detourOptions: { flexGrow: 1, flexBasis: 190 },
+  filterBar: { marginHorizontal: -spacing.lg },
 });

@@ -44,7 +44,7 @@ export function BudgetSlider({ mode, value, onChange }: BudgetSliderProps): Reac
   const valueLabel = formatCount(value, noun);
   return (
     <Card style={styles.card}>
-      <Text variant="display" align="center" maxFontSizeMultiplier={1.3}>
+      <Text variant="display" align="center">
         {valueLabel}
       </Text>
       <Slider

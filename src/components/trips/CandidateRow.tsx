@@ -37,7 +37,7 @@ export function CandidateRow({
           <Text testID="case-title" variant="label" numberOfLines={2}>
             {caseSummary.title}
           </Text>
-          <Text variant="small" color="textSecondary" numberOfLines={1}>
+          <Text variant="small" color="textSecondary">
             {joinDetails(detail, caseSummary.locality)}
           </Text>
         </View>

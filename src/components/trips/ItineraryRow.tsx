@@ -8,7 +8,7 @@ import { Icon } from '../common/Icon';
 import { Spinner } from '../common/Spinner';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { STOP_MARKER_SIZE } from './StopMarker';
+import { STOP_THUMBNAIL_SIZE } from './StopThumbnail';
 
 interface ItineraryRowProps {
   icon: IconName;
@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm + 2,
   },
-  icon: { width: STOP_MARKER_SIZE, alignItems: 'center' },
+  icon: { width: STOP_THUMBNAIL_SIZE, alignItems: 'center' },
   details: { flex: 1, gap: 2 },
 });

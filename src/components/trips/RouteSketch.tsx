@@ -7,7 +7,6 @@ import type { Trip } from '@/models/trip';
 import { createSketchProjection, sampleEvenly } from '@/utils/routeSketch';
 import { getRouteLegs, getTripBoundingBox, getTripWaypoints } from '@/utils/trip';
 
-import { Icon } from '../common/Icon';
 import { toCoordinates } from '../mapView/mapFeatures';
 
 const FRAME = { width: 220, height: 124, margin: 16 };
@@ -16,10 +15,14 @@ const MAX_POINTS_PER_LEG = 30;
 const MAX_LARGE_DOT_COUNT = 8;
 
 /** The shape of a trip's route. It fills its parent, and needs no map tiles. */
-export const RouteSketch = memo(function RouteSketch({ trip }: { trip: Trip }): ReactElement {
+export const RouteSketch = memo(function RouteSketch({
+  trip,
+}: {
+  trip: Trip;
+}): ReactElement | null {
   const { colors } = useTheme();
   const bbox = getTripBoundingBox(trip);
-  if (!bbox) return <Icon name={{ material: 'map-marker-path' }} size={40} color="mapBorder" />;
+  if (!bbox) return null;
 
   const projectPoint = createSketchProjection(bbox, FRAME);
   return (

@@ -7,7 +7,7 @@ import { useHasOnlineSession, useRequireOnlineSession } from '@/hooks/trips/useT
 import type { CaseSummary } from '@/models/case';
 import type { Trip } from '@/models/trip';
 
-import { Dialog } from '../common/Dialog';
+import { DestructiveDialog } from '../common/DestructiveDialog';
 import { StopMenu } from './StopMenu';
 import { StopRow } from './StopRow';
 
@@ -37,11 +37,6 @@ export function StopItem({ trip, stop, onDragStart }: StopItemProps): ReactEleme
     setOpenPanel(null);
   }
 
-  function confirmRemoval(): void {
-    closePanel();
-    removeStop(stop);
-  }
-
   return (
     <>
       <StopRow
@@ -57,16 +52,17 @@ export function StopItem({ trip, stop, onDragStart }: StopItemProps): ReactEleme
           trip={trip}
           stop={stop}
           moveActions={moveActions}
-          onRemove={isOverFreeLimit ? () => setOpenPanel('confirmation') : confirmRemoval}
+          onRemove={isOverFreeLimit ? () => setOpenPanel('confirmation') : () => removeStop(stop)}
           onClose={closePanel}
         />
       )}
       {openPanel === 'confirmation' && (
-        <Dialog
+        <DestructiveDialog
           title="Remove this stop?"
           message={`A free trip holds ${MAX_FREE_STOPS} stops, so you would need Premium to add ${stop.title} back.`}
-          confirmButton={{ variant: 'destructive', label: 'Remove stop', onPress: confirmRemoval }}
-          onCancel={closePanel}
+          confirmLabel="Remove stop"
+          onConfirm={() => removeStop(stop)}
+          onClose={closePanel}
         />
       )}
     </>

@@ -17,7 +17,7 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { WrapRow } from '../common/WrapRow';
 import { LibraryBadges } from '../library/LibraryBadges';
-import { StopMarker } from './StopMarker';
+import { StopThumbnail } from './StopThumbnail';
 
 /** The list never ends a drag whose touch turns into a scroll, so a swipe must not start one. */
 const DRAG_START_DELAY_MS = 100;
@@ -54,7 +54,7 @@ export function StopRow({
         onLongPress={onDragStart}
         style={styles.target}
       >
-        <StopMarker category={stop.category} stopNumber={stopNumber} isVisited={isVisited} />
+        <StopThumbnail stop={stop} stopNumber={stopNumber} isVisited={isVisited} />
         <View style={styles.details}>
           <Text
             testID="stop-title"
@@ -99,9 +99,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingLeft: spacing.lg,
-    paddingVertical: spacing.sm + 2,
+    paddingVertical: spacing.md,
   },
   details: { flex: 1, gap: 2 },
   status: { minHeight: 22, alignContent: 'center', rowGap: spacing.xs },
-  handle: { width: MIN_TOUCH_SIZE + spacing.sm, alignItems: 'center', justifyContent: 'center' },
+  handle: { width: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

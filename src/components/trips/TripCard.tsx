@@ -6,7 +6,7 @@ import { radii, spacing, type Theme } from '@/constants/theme';
 import { useStyles } from '@/hooks/common/useTheme';
 import { useTripProgress } from '@/hooks/trips/useTripProgress';
 import type { Trip } from '@/models/trip';
-import { getListedStops } from '@/utils/trip';
+import { getListedStops, getRouteLegs } from '@/utils/trip';
 import { formatTripTotals } from '@/utils/tripFormat';
 
 import { Badge } from '../common/Badge';
@@ -17,6 +17,8 @@ import { Touchable } from '../common/Touchable';
 import { WrapRow } from '../common/WrapRow';
 import { RouteSketch } from './RouteSketch';
 import { TripMenu } from './TripMenu';
+
+const PICTURE_HEIGHT = 124;
 
 export function TripCard({ trip }: { trip: Trip }): ReactElement {
   const styles = useStyles(createStyles);
@@ -30,12 +32,14 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
             scene={getListedStops(trip)[0]?.coverScene ?? 'lonely_road'}
             style={styles.art}
           />
-          <View style={styles.sketch}>
-            <RouteSketch trip={trip} />
-          </View>
+          {getRouteLegs(trip).length > 0 && (
+            <View style={styles.sketch}>
+              <RouteSketch trip={trip} />
+            </View>
+          )}
         </View>
         <View style={styles.details}>
-          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.name}>
+          <Text variant="heading" numberOfLines={2} style={styles.name}>
             {trip.name}
           </Text>
           <WrapRow>
@@ -62,8 +66,6 @@ export function TripCard({ trip }: { trip: Trip }): ReactElement {
   );
 }
 
-const PICTURE_HEIGHT = 124;
-
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     pictures: {
@@ -74,13 +76,8 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.thumbnail,
       overflow: 'hidden',
     },
-    art: { width: '36%' },
-    sketch: {
-      flex: 1,
-      alignItems: 'center',
-      justifyContent: 'center',
-      backgroundColor: colors.mapLand,
-    },
+    art: { flex: 4 },
+    sketch: { flex: 7, backgroundColor: colors.mapLand },
     details: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
     name: { marginRight: spacing.xxl },
     menuButton: { position: 'absolute', top: PICTURE_HEIGHT + spacing.sm, right: spacing.xs },

@@ -43,7 +43,7 @@ export function TripHeading({ tripId }: { tripId: string }): ReactElement | null
         role="heading"
         variant="heading"
         align="center"
-        numberOfLines={3}
+        numberOfLines={2}
         maxFontSizeMultiplier={1.3}
       >
         {trip.name}

@@ -35,9 +35,7 @@ export function TripSummarySheet({ trip, onClose }: TripSummarySheetProps): Reac
       <Card style={styles.statistics}>
         {statistics.map(({ label, value }) => (
           <View key={label} accessible style={styles.statistic}>
-            <Text variant="title" maxFontSizeMultiplier={1.2}>
-              {value.toLocaleString('en-US')}
-            </Text>
+            <Text variant="title">{value.toLocaleString('en-US')}</Text>
             <Text variant="small" color="textSecondary" align="center">
               {label}
             </Text>

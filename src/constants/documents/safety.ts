@@ -5,7 +5,7 @@ export const SAFETY_NOTICES = [
     icon: 'book',
     iconColor: 'haunting',
     title: 'Many of these are legends',
-    description: 'Cases may be folklore or unverified claims. Each one is labeled.',
+    description: 'Cases may be folklore or unverified claims.',
   },
   {
     icon: 'hand-left',
@@ -17,7 +17,7 @@ export const SAFETY_NOTICES = [
     icon: 'eye',
     iconColor: 'ghost_lore',
     title: 'Mind your surroundings',
-    description: 'Park safely and never read while driving.',
+    description: 'Park safely before you read.',
   },
 ] as const;
 

@@ -1,7 +1,7 @@
 import type { TextDocument } from '@/models/document';
 
 export const TERMS_DOCUMENT: TextDocument = {
-  title: 'Terms',
+  title: 'Terms of Use',
   sections: [
     {
       title: 'What Lorepike is',

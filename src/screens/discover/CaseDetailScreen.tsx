@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 
 import { CaseAccessCard } from '@/components/cases/CaseAccessCard';
 import { CaseActions } from '@/components/cases/CaseActions';
-import { CaseBadges } from '@/components/cases/CaseBadges';
 import { CaseHeading } from '@/components/cases/CaseHeading';
 import { CaseLoadScreen } from '@/components/cases/CaseLoadScreen';
 import { CaseLoadState } from '@/components/cases/CaseLoadState';
 import { CaseStory } from '@/components/cases/CaseStory';
-import { ListenButton } from '@/components/cases/ListenButton';
 import { UnlistedCaseNotice } from '@/components/cases/UnlistedCaseNotice';
 import { CommentsLink } from '@/components/comments/CommentsLink';
 import { CoverScreen } from '@/components/common/CoverScreen';
@@ -46,12 +44,10 @@ export function CaseDetailScreen({ route }: ScreenProps<'CaseDetail'>): ReactEle
       {status === 'approved' && <CaseActions caseSummary={caseRecord} />}
       {status === 'unpublished' && <UnlistedCaseNotice caseSummary={caseRecord} />}
       {isFullCase(caseRecord) && <SubmissionStatus fullCase={caseRecord} />}
-      <CaseBadges caseSummary={caseRecord}>
-        {isFullCase(caseRecord) && <ListenButton fullCase={caseRecord} />}
-      </CaseBadges>
+
       {isFullCase(caseRecord) ? (
         <>
-          <CaseStory story={caseRecord.story} />
+          <CaseStory fullCase={caseRecord} />
           {status !== 'unpublished' && <CaseAccessCard fullCase={caseRecord} />}
           {status === 'approved' && <CommentsLink caseId={caseRecord.id} />}
           {caseRecord.credit !== null && (

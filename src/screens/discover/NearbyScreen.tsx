@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { FilterBar } from '@/components/cases/FilterChips';
+import { SharedFilterBar } from '@/components/cases/FilterBar';
 import { ScrollBody } from '@/components/common/ScrollBody';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { TabScreen } from '@/components/common/TabScreen';
@@ -50,7 +50,7 @@ export function NearbyScreen(): ReactElement {
             onChange={setRadius}
           />
         </View>
-        <FilterBar />
+        <SharedFilterBar />
       </View>
       {origin.status === 'known' ? (
         <NearbyList origin={origin.coordinates} radiusMi={radiusMi} onRadiusChange={setRadius} />

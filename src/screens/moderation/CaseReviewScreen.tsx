@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { CaseAccessCard } from '@/components/cases/CaseAccessCard';
-import { CaseBadges } from '@/components/cases/CaseBadges';
 import { CaseHeading } from '@/components/cases/CaseHeading';
 import { CaseLoadScreen } from '@/components/cases/CaseLoadScreen';
 import { CaseStory } from '@/components/cases/CaseStory';
@@ -55,8 +54,7 @@ export function CaseReviewScreen({ navigation, route }: ScreenProps<'CaseReview'
         />
       )}
       <CaseReportList reports={review.reports} />
-      <CaseBadges caseSummary={fullCase} />
-      <CaseStory story={fullCase.story} />
+      <CaseStory fullCase={fullCase} />
       <CaseAccessCard fullCase={fullCase} />
       <Button
         variant="secondary"

@@ -30,7 +30,7 @@ export function LocationSetupScreen(): ReactElement {
 
   if (!isDeclined) {
     return (
-      <OnboardingLayout scene="lonely_road" title="See what’s strange near you">
+      <OnboardingLayout scene="lonely_road" title="See what lurks nearby">
         <Text color="textSecondary" align="center">
           Your location shows the cases around you and lets you mark them Found. It’s read only
           while the app is open.

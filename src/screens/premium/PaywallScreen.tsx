@@ -38,7 +38,7 @@ export function PaywallScreen({ route }: ScreenProps<'Paywall'>): ReactElement {
       footer={<CheckoutControls plan={plan} />}
     >
       <View style={styles.heading}>
-        <Text role="heading" variant="title" align="center" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="title" align="center">
           Lorepike Premium
         </Text>
         <Text color="textSecondary" align="center">

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/common/EmptyState';
 import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
-import { SubmissionRow } from '@/components/submissions/CaseStatusRow';
+import { SubmissionRow } from '@/components/submissions/SubmissionRow';
 import { SubmitCaseButton } from '@/components/submissions/SubmitCaseButton';
 import { useOpenSubmitCase } from '@/hooks/submissions/useOpenSubmitCase';
 import { useSubmissions } from '@/hooks/submissions/useSubmissions';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 
+import { ArtBanner } from '@/components/common/ArtBanner';
 import { DestructiveDialog } from '@/components/common/DestructiveDialog';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Notice } from '@/components/common/Notice';
@@ -8,7 +9,6 @@ import { RoundButton } from '@/components/common/RoundButton';
 import { Screen } from '@/components/common/Screen';
 import { ScrollBody } from '@/components/common/ScrollBody';
 import { CaseFormFields } from '@/components/submissions/CaseFormFields';
-import { SubmitCaseIntro } from '@/components/submissions/SubmitCaseIntro';
 import { useGoBackWhen } from '@/hooks/common/useGoBackWhen';
 import { useCaseForm } from '@/hooks/submissions/useCaseForm';
 import { useRecentSubmissions } from '@/hooks/submissions/useSubmissions';
@@ -66,7 +66,15 @@ export function SubmitCaseScreen({ navigation }: ScreenProps<'SubmitCase'>): Rea
       }
     >
       <CaseFormFields form={form} sendLabel="Send for review">
-        {isAtLimit ? <Notice tone="warning" icon="time" {...limitText} /> : <SubmitCaseIntro />}
+        {isAtLimit ? (
+          <Notice tone="warning" icon="time" {...limitText} />
+        ) : (
+          <ArtBanner
+            scene="lighthouse"
+            title="Know a strange place?"
+            message="Share one that people may visit. Drafts save as you go."
+          />
+        )}
       </CaseFormFields>
       {isDiscardOpen && (
         <DestructiveDialog

@@ -27,10 +27,15 @@ export function AddStopScreen({ route, navigation }: ScreenProps<'AddStop'>): Re
         <StopPicker trip={trip} />
         <View style={[styles.footer, { marginBottom: bottomInset }]}>
           <View style={styles.fill}>
-            <Text variant="label" numberOfLines={1}>
+            <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {trip.name}
             </Text>
-            <Text aria-live="polite" variant="small" color="textSecondary">
+            <Text
+              aria-live="polite"
+              variant="small"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.3}
+            >
               {formatTripTotals(trip)}
             </Text>
           </View>

@@ -64,10 +64,15 @@ export function SurpriseScreen({ navigation }: ScreenProps<'Surprise'>): ReactEl
       }
     >
       <View style={styles.heading}>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="title">
           Surprise Me
         </Text>
-        <OriginLine prefix="Starting from" origin={origin} onPress={() => setIsPickerOpen(true)} />
+        <OriginLine
+          prefix="Starting from"
+          origin={origin}
+          onPress={() => setIsPickerOpen(true)}
+          style={styles.origin}
+        />
       </View>
       <View style={styles.budget}>
         <SegmentedControl label="Plan by" options={MODE_OPTIONS} value={mode} onChange={setMode} />
@@ -96,5 +101,6 @@ export function SurpriseScreen({ navigation }: ScreenProps<'Surprise'>): ReactEl
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: spacing.xs },
+  origin: { justifyContent: 'center' },
   budget: { gap: spacing.sm },
 });

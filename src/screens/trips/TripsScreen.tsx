@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { SessionExpiredNotice } from '@/components/account/SessionExpiredNotice';
+import { ArtBanner } from '@/components/common/ArtBanner';
 import { Button } from '@/components/common/Button';
 import { RowList } from '@/components/common/RowList';
 import { TabScreen } from '@/components/common/TabScreen';
-import { ArtBanner } from '@/components/premium/ArtBanner';
 import { EmptyTripsState } from '@/components/trips/EmptyTripsState';
 import { NewTripDialog } from '@/components/trips/NewTripDialog';
 import { TripCard } from '@/components/trips/TripCard';

@@ -5,12 +5,12 @@ import { radii, spacing, type Theme } from '@/constants/theme';
 import { useStyles } from '@/hooks/common/useTheme';
 import type { CoverScene } from '@/models/case';
 
-import { Fade } from '../common/Fade';
-import { Icon } from '../common/Icon';
-import { SceneArt } from '../common/SceneArt';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
-import { WrapRow } from '../common/WrapRow';
+import { Fade } from './Fade';
+import { Icon } from './Icon';
+import { SceneArt } from './SceneArt';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { WrapRow } from './WrapRow';
 
 interface ArtBannerProps {
   scene: CoverScene;
@@ -43,7 +43,7 @@ export function ArtBanner({
           </Text>
           {isLocked && <Icon name="lock-closed" size={15} color="onFill" />}
         </WrapRow>
-        <Text variant="small" color="onFill">
+        <Text variant="small" color="onFill" maxFontSizeMultiplier={1.4}>
           {message}
         </Text>
       </View>
