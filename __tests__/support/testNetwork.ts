@@ -28,6 +28,19 @@ export function formatRequest({ method, url }: Request) {
   return `${method} ${pathname}${decodeURIComponent(search)}`;
 }
 
+const sentRequests: Promise<Response>[] = [];
+
+function sendTrackedRequest(request: Request, init?: RequestInit) {
+  const response = fetch(request, init);
+  sentRequests.push(response);
+  return response;
+}
+
+/** Resolves once every request that a test device has sent to the server has settled. */
+export async function waitForSentRequests() {
+  await Promise.allSettled(sentRequests.splice(0));
+}
+
 /** Real HTTP, with faults and delays for the requests that a test names. */
 export function createTestNetwork() {
   const interceptors: Interceptor[] = [];
@@ -38,9 +51,9 @@ export function createTestNetwork() {
         ({ requestPrefix, remainingCount }) =>
           remainingCount > 0 && formatRequest(request).startsWith(requestPrefix),
       );
-      if (!interceptor) return fetch(request, init);
+      if (!interceptor) return sendTrackedRequest(request, init);
       interceptor.remainingCount -= 1;
-      return interceptor.handleRequest(() => fetch(request, init));
+      return interceptor.handleRequest(() => sendTrackedRequest(request, init));
     },
     subscribeToConnectivity: (listener) => {
       listener(true);

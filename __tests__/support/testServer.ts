@@ -6,6 +6,7 @@ import type { Case, Place } from '@/models/case';
 import type { Coordinates } from '@/models/geo';
 
 import { DEFAULT_CONDITIONS, POSITION_PRESETS } from '../../dev/simulation/deviceConditions';
+import { waitForSentRequests } from './testNetwork';
 import { getWorkerServer, type WorkerServer } from './workerServer';
 
 const METERS_PER_DEGREE_OF_LATITUDE = 111_195.08;
@@ -68,7 +69,11 @@ export function setUpServer() {
   beforeAll(async () => {
     workerServer = await getWorkerServer();
   });
-  beforeEach(() => sendCommand('/reset'));
+  beforeEach(async () => {
+    // A write that the previous test left in flight can deadlock with the reset.
+    await waitForSentRequests();
+    await sendCommand('/reset');
+  });
 }
 
 export function offsetNorth({ lat, lng }: Coordinates, distanceM: number) {
