@@ -62,7 +62,7 @@ describe('acceptance check 12: Restore', () => {
     await pressButton('Restore');
     await signIn(user.email);
 
-    expect(await screen.findByText('Your plan runs through Jun 15, 2099.')).toBeOnTheScreen();
+    expect(await screen.findByText('Active through Jun 15, 2099.')).toBeOnTheScreen();
     expect((await server.createClient(user).GET('/me')).data?.isPremium).toBe(true);
   });
 });

@@ -36,7 +36,7 @@ it('shows the title, distance and category of a case', async () => {
   await openNearby();
 
   expect(await screen.findByRole('button', { name: /Mothman/ })).toHaveTextContent(
-    /Mothman24 mi.*Cryptid/,
+    /Mothman.*24 mi.*Cryptid/,
   );
 });
 

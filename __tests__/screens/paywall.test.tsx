@@ -174,7 +174,7 @@ describe('mirroring the store', () => {
   });
 
   it.each([
-    ['renewal', FUTURE_EXPIRY, 'Your plan runs through Jun 15, 2099.'],
+    ['renewal', FUTURE_EXPIRY, 'Active through Jun 15, 2099.'],
     ['lapse', PAST_EXPIRY, 'Your plan ended on Jun 15, 2020. Your trips are still here.'],
   ])(
     'records a %s on the next return to the app',

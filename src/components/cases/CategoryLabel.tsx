@@ -13,7 +13,7 @@ export function CategoryLabel({ category }: { category: Category }): ReactElemen
   return (
     <View style={styles.label}>
       <Icon name={icon} size={15} color={category} />
-      <Text variant="small" color="textSecondary">
+      <Text variant="small" color="textSecondary" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </View>

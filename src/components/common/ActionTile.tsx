@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
 import { TONE_COLORS } from '@/constants/tones';
@@ -11,8 +11,9 @@ import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useTileStyle } from './useTileStyle';
 
-/** Fits the longest label at the default text size. Larger text wraps the row. */
+/** Fits the longest label. */
 const MIN_TILE_WIDTH = 66;
 
 const VARIANT_COLORS = {
@@ -43,13 +44,10 @@ export function ActionTile({
   isLocked = false,
 }: ActionTileProps): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const tileStyle = useTileStyle(MIN_TILE_WIDTH);
   const isCompact = useIsCompactScreen();
   const { fill, text } = VARIANT_COLORS[variant];
-  const style = [
-    styles.tile,
-    { flexBasis: MIN_TILE_WIDTH * fontScale, backgroundColor: colors[fill] },
-  ];
+  const style = [styles.tile, tileStyle, { backgroundColor: colors[fill] }];
   const content = (
     <>
       <View style={styles.icon}>
@@ -92,7 +90,6 @@ export function ActionTileRow({ children }: PropsWithChildren): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
-    flexGrow: 1,
     alignItems: 'center',
     gap: 2,
     paddingVertical: spacing.sm + 2,

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Button, type ButtonProps } from './Button';
+import { useTileStyle } from './useTileStyle';
 import { WrapRow } from './WrapRow';
 
-/** Two fit across a card on the smallest phone at the default text size. */
+/** Two fit across a card on the smallest phone. */
 const MIN_BUTTON_WIDTH = 120;
 
 interface ButtonPairProps {
@@ -14,10 +14,7 @@ interface ButtonPairProps {
 
 /** Two buttons of equal width, side by side. Larger text stacks them. */
 export function ButtonPair({ leading, trailing }: ButtonPairProps): ReactElement {
-  const buttonStyle = {
-    flexGrow: 1,
-    flexBasis: MIN_BUTTON_WIDTH * useWindowDimensions().fontScale,
-  };
+  const buttonStyle = useTileStyle(MIN_BUTTON_WIDTH);
   return (
     <WrapRow>
       <Button {...leading} style={buttonStyle} />

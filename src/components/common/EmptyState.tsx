@@ -25,8 +25,8 @@ export function EmptyState({ title, message, action, ...art }: EmptyStateProps):
       {'scene' in art ? (
         <SceneArt scene={art.scene} style={[styles.scene, isCompact && styles.compactScene]} />
       ) : (
-        <View style={styles.glyph}>
-          <Icon name={art.icon} size={32} color="link" />
+        <View style={[styles.glyph, isCompact && styles.compactGlyph]}>
+          <Icon name={art.icon} size={isCompact ? 22 : 32} color="link" />
         </View>
       )}
       <Text role="heading" variant="heading" align="center">
@@ -60,5 +60,6 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: radii.pill,
       backgroundColor: colors.linkFill,
     },
+    compactGlyph: { width: 44, height: 44, marginBottom: 0 },
     button: { minWidth: 180, marginTop: spacing.md },
   });

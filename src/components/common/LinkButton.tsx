@@ -20,7 +20,7 @@ export function LinkButton({ label, onPress, subject }: LinkButtonProps): ReactE
       onPress={() => onPress()}
       style={styles.target}
     >
-      <Text variant="smallLabel" color="link">
+      <Text variant="smallLabel" color="link" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </Touchable>

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import { useState, type ReactElement } from 'react';
 
 import { RowGroup } from './Card';
@@ -5,9 +6,12 @@ import { ListRow, type ListRowProps } from './ListRow';
 import { RoundButton } from './RoundButton';
 import { Sheet } from './Sheet';
 
+/** `false` stands for an action that does not apply, and is skipped. */
+export type MenuItem = ListRowProps | false;
+
 interface MenuProps {
   title: string;
-  items: ListRowProps[];
+  items: MenuItem[];
 }
 
 /** A sheet of actions that closes when one is chosen. */
@@ -19,7 +23,7 @@ export function MenuSheet({
   return (
     <Sheet title={title} onClose={onClose}>
       <RowGroup>
-        {items.map((item, index) => (
+        {compact(items).map((item, index) => (
           <ListRow
             key={index}
             kind="action"
@@ -35,9 +39,11 @@ export function MenuSheet({
   );
 }
 
-/** The "More" button of a header. */
-export function MenuButton(props: MenuProps): ReactElement {
+/** The "More" button of a header. Renders nothing for an empty menu. */
+export function MenuButton(props: MenuProps): ReactElement | null {
   const [isOpen, setIsOpen] = useState(false);
+  if (!props.items.some(Boolean)) return null;
+
   return (
     <>
       <RoundButton icon="ellipsis-horizontal" label="More" onPress={() => setIsOpen(true)} />

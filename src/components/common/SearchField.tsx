@@ -30,6 +30,7 @@ export function SearchField({ placeholder, ...props }: SearchFieldProps): ReactE
       }
       clearAccessibilityLabel="Clear search"
       maxLength={SEARCH_MAX_LENGTH}
+      maxFontSizeMultiplier={1.3}
       autoCorrect={false}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       style={styles.bar}

@@ -42,7 +42,7 @@ export function SkeletonBlock({
 }: SkeletonBlockProps): ReactElement {
   const { colors } = useTheme();
   const borderRadius = isRound ? radii.pill : radii.thumbnail;
-  return <View style={{ width, height, borderRadius, backgroundColor: colors.track }} />;
+  return <View style={{ width, height, borderRadius, backgroundColor: colors.border }} />;
 }
 
 export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }): ReactElement {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { ListRowProps } from '@/components/common/ListRow';
 import { MenuButton } from '@/components/common/Menu';
 import { useRequireSignIn } from '@/hooks/account/useSession';
 import { useMarkAccessChecked, useUnpublishCase } from '@/hooks/moderation/useModerationMutations';
@@ -9,8 +8,10 @@ import { useIsModerator } from '@/hooks/moderation/useModerationQueries';
 import type { Case, CaseSummary } from '@/models/case';
 import { isListedCase } from '@/utils/case';
 
+import type { MenuItem } from '../common/Menu';
+
 /** The More menu of Case Detail: Report for everyone, and a moderator's actions. */
-export function CaseMenu({ caseRecord }: { caseRecord: Case | CaseSummary }): ReactElement | null {
+export function CaseMenu({ caseRecord }: { caseRecord: Case | CaseSummary }): ReactElement {
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
   const isModerator = useIsModerator();
@@ -19,7 +20,7 @@ export function CaseMenu({ caseRecord }: { caseRecord: Case | CaseSummary }): Re
   const unpublish = useUnpublishCase(caseRecord.id);
   const isApproved = isListedCase(caseRecord);
 
-  const candidates: (ListRowProps | false)[] = [
+  const items: MenuItem[] = [
     isApproved && {
       icon: 'alert-circle-outline',
       title: 'Report this case',
@@ -48,7 +49,6 @@ export function CaseMenu({ caseRecord }: { caseRecord: Case | CaseSummary }): Re
         onPress: unpublish.mutate,
       },
   ];
-  const items = candidates.filter((item) => item !== false);
 
-  return items.length > 0 ? <MenuButton title={caseRecord.title} items={items} /> : null;
+  return <MenuButton title={caseRecord.title} items={items} />;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
@@ -10,7 +10,9 @@ import { type Tone, TONE_COLORS } from '@/constants/tones';
 import { useTheme } from '@/hooks/common/useTheme';
 import type { QueueId } from '@/models/moderation';
 
-/** Two fit across the smallest phone at the default text size. Larger text stacks them. */
+import { useTileStyle } from '../common/useTileStyle';
+
+/** Two fit across the smallest phone. */
 const MIN_TILE_WIDTH = 130;
 
 interface QueueTileProps {
@@ -23,7 +25,7 @@ interface QueueTileProps {
 
 export function QueueTile({ queueId, tone, itemCount, onPress }: QueueTileProps): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const tileStyle = useTileStyle(MIN_TILE_WIDTH);
   const { title, subtitle, icon } = QUEUE_DETAILS[queueId];
   const { fill, text } = TONE_COLORS[tone];
   const countLabel = itemCount?.toLocaleString('en-US');
@@ -32,10 +34,7 @@ export function QueueTile({ queueId, tone, itemCount, onPress }: QueueTileProps)
     <Touchable
       aria-label={countLabel ? `${title}, ${countLabel}` : title}
       onPress={() => onPress(queueId)}
-      style={[
-        styles.tile,
-        { flexBasis: MIN_TILE_WIDTH * fontScale, backgroundColor: colors.surface },
-      ]}
+      style={[styles.tile, tileStyle, { backgroundColor: colors.surface }]}
     >
       <View style={[styles.glyph, { backgroundColor: colors[fill] }]}>
         <Icon name={icon} color={text} />
@@ -57,7 +56,7 @@ export function QueueTile({ queueId, tone, itemCount, onPress }: QueueTileProps)
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, padding: spacing.lg - 2, borderRadius: radii.card },
+  tile: { padding: spacing.lg - 2, borderRadius: radii.card },
   glyph: {
     alignSelf: 'flex-start',
     marginBottom: spacing.sm,

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '@/constants/theme';
 import { useEnableLocationAction } from '@/hooks/location/useEnableLocationAction';
 import type { Origin } from '@/hooks/location/useOrigin';
 import { useRefreshPosition } from '@/hooks/location/usePosition';
@@ -40,7 +42,14 @@ export function MissingOriginState({
           action={enableLocationAction}
         />
       )}
-      <Button variant="plain" label="Choose a place instead" onPress={onChoosePlace} />
+      <Button
+        variant="plain"
+        label="Choose a place instead"
+        onPress={onChoosePlace}
+        style={styles.alternative}
+      />
     </>
   );
 }
+
+const styles = StyleSheet.create({ alternative: { marginTop: -spacing.xl } });

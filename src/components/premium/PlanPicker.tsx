@@ -7,9 +7,14 @@ import type { Plan } from '@/models/premium';
 import { getSavingPercent } from '@/utils/premium';
 
 import { Icon } from '../common/Icon';
+import { SplitRow } from '../common/SplitRow';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { useTileStyle } from '../common/useTileStyle';
 import { WrapRow } from '../common/WrapRow';
+
+/** Two fit across the smallest phone. */
+const MIN_TILE_WIDTH = 136;
 
 const PERIOD_TITLES = { month: 'Monthly', year: 'Yearly' };
 
@@ -21,6 +26,7 @@ interface PlanPickerProps {
 
 export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps): ReactElement {
   const styles = useStyles(createStyles);
+  const tileStyle = useTileStyle(MIN_TILE_WIDTH);
   return (
     <View role="radiogroup" aria-label="Plan" style={styles.plans}>
       {plans.map((plan) => {
@@ -32,15 +38,15 @@ export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps): 
             role="radio"
             aria-checked={isSelected}
             onPress={() => onSelect(plan)}
-            style={[styles.plan, isSelected && styles.selectedPlan]}
+            style={[styles.plan, tileStyle, isSelected && styles.selectedPlan]}
           >
-            <View style={styles.titleLine}>
+            <SplitRow>
               <Text variant="label">{PERIOD_TITLES[plan.period]}</Text>
               <Icon
                 name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
                 color={isSelected ? 'link' : 'textSecondary'}
               />
-            </View>
+            </SplitRow>
             <Text variant="heading">{plan.priceLabel}</Text>
             <WrapRow>
               <Text variant="small" color="textSecondary">
@@ -61,9 +67,8 @@ export function PlanPicker({ plans, selectedPlan, onSelect }: PlanPickerProps): 
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    plans: { flexDirection: 'row', gap: spacing.md },
+    plans: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
     plan: {
-      flex: 1,
       gap: 2,
       padding: spacing.md,
       borderRadius: radii.card,
@@ -72,10 +77,4 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.surface,
     },
     selectedPlan: { borderColor: colors.link },
-    titleLine: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-    },
   });

@@ -17,7 +17,7 @@ export function PremiumBanner(): ReactElement {
       <ArtBanner
         scene="mansion"
         title="Premium member"
-        message={expiryDate ? `Your plan runs through ${expiryDate}.` : 'Your plan is active.'}
+        message={expiryDate ? `Active through ${expiryDate}.` : 'Your plan is active.'}
       />
     );
   }

@@ -20,7 +20,7 @@ export function OriginLine({ prefix, origin, onPress, style }: OriginLineProps):
   const fallbackLabel = origin.status === 'locating' ? 'your location' : 'a place you choose';
   return (
     <WrapRow style={[styles.line, style]}>
-      <Text variant="small" color="textSecondary">
+      <Text variant="small" color="textSecondary" maxFontSizeMultiplier={1.5}>
         {prefix}
       </Text>
       <LinkButton

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SUGGESTED_PLACES } from '@/constants/suggestedPlaces';
 import { type Theme, radii, spacing } from '@/constants/theme';
@@ -10,8 +10,9 @@ import { SceneArt } from '../common/SceneArt';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { useTileStyle } from '../common/useTileStyle';
 
-/** Two fit across the smallest phone at the default text size. Larger text stacks them. */
+/** Two fit across the smallest phone. */
 const MIN_TILE_WIDTH = 136;
 
 export function SuggestedPlaceGrid({
@@ -20,7 +21,7 @@ export function SuggestedPlaceGrid({
   onSelect: (place: Place) => void;
 }): ReactElement {
   const styles = useStyles(createStyles);
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const tileStyle = useTileStyle(MIN_TILE_WIDTH);
 
   return (
     <Section title="Famously strange towns">
@@ -29,7 +30,7 @@ export function SuggestedPlaceGrid({
           <Touchable
             key={place.name}
             onPress={() => onSelect(place)}
-            style={[styles.tile, { flexBasis }]}
+            style={[styles.tile, tileStyle]}
           >
             <SceneArt scene={scene} contentPosition={{ top: '35%' }} style={styles.art} />
             <View style={styles.caption}>
@@ -49,7 +50,6 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
     tile: {
-      flexGrow: 1,
       borderRadius: radii.card,
       backgroundColor: colors.surface,
       overflow: 'hidden',

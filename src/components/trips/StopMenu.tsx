@@ -8,7 +8,7 @@ import { isListedCase } from '@/utils/case';
 import { getAccessPoint } from '@/utils/geo';
 
 import type { ListRowProps } from '../common/ListRow';
-import { MenuSheet } from '../common/Menu';
+import { MenuSheet, type MenuItem } from '../common/Menu';
 
 interface StopMenuProps {
   trip: Trip;
@@ -28,7 +28,7 @@ export function StopMenu({
   const openCase = useOpenCase();
   const openDirections = useOpenDirections();
   const { visitedStopIds, markUnvisited } = useTripProgress(trip);
-  const items: (ListRowProps | false)[] = [
+  const items: MenuItem[] = [
     { icon: 'book-outline', title: 'Open case', onPress: () => openCase(stop) },
     isListedCase(stop) && {
       icon: 'navigate-outline',
@@ -43,11 +43,5 @@ export function StopMenu({
     ...moveActions,
     { kind: 'destructive', icon: 'trash-outline', title: 'Remove from trip', onPress: onRemove },
   ];
-  return (
-    <MenuSheet
-      title={stop.title}
-      items={items.filter((item) => item !== false)}
-      onClose={onClose}
-    />
-  );
+  return <MenuSheet title={stop.title} items={items} onClose={onClose} />;
 }

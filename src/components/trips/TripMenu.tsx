@@ -8,8 +8,7 @@ import { useTripProgress } from '@/hooks/trips/useTripProgress';
 import type { Trip } from '@/models/trip';
 
 import { Dialog } from '../common/Dialog';
-import type { ListRowProps } from '../common/ListRow';
-import { MenuSheet } from '../common/Menu';
+import { MenuSheet, type MenuItem } from '../common/Menu';
 import { TripNameDialog } from './TripNameDialog';
 
 interface TripDialogProps {
@@ -62,7 +61,7 @@ export function TripMenu({ trip, renderButton }: TripMenuProps): ReactElement {
     editTrip({ type: 'rename', name });
   }
 
-  const items: (ListRowProps | false)[] = [
+  const items: MenuItem[] = [
     isStarted && { icon: 'stop-circle-outline', title: 'End trip', onPress: endTrip },
     { icon: 'pencil-outline', title: 'Rename', onPress: () => openDialog('rename') },
     {
@@ -81,13 +80,7 @@ export function TripMenu({ trip, renderButton }: TripMenuProps): ReactElement {
   return (
     <>
       {renderButton(() => setOpenPanel('menu'))}
-      {openPanel === 'menu' && (
-        <MenuSheet
-          title={trip.name}
-          items={items.filter((item) => item !== false)}
-          onClose={closePanel}
-        />
-      )}
+      {openPanel === 'menu' && <MenuSheet title={trip.name} items={items} onClose={closePanel} />}
       {openPanel === 'rename' && (
         <TripNameDialog
           title="Rename trip"
