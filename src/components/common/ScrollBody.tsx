@@ -53,6 +53,6 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
     footer: { backgroundColor: colors.background },
-    footerFade: { bottom: '100%', height: spacing.lg },
+    footerFade: { top: -spacing.lg, height: spacing.lg },
     footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   });
