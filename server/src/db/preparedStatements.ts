@@ -1,4 +1,10 @@
-import type { Compilable, Kysely, PostgresPool, PostgresPoolClient, RawBuilder } from 'kysely';
+import {
+  sql,
+  type Kysely,
+  type PostgresPool,
+  type PostgresPoolClient,
+  type RawBuilder,
+} from 'kysely';
 import type { Pool } from 'pg';
 import type { DB } from './tables.js';
 
@@ -8,16 +14,25 @@ const statementNamesBySql = new Map<string, string>();
  * Runs `query` as a prepared statement, which each connection parses once and can plan once.
  * Connections keep every statement, so `query` must have few possible SQL texts. Write a value that
  * decides the plan, such as a LIMIT or the condition of a partial index, as a literal.
+ *
+ * The rows arrive as one JSON array, which parses several times faster than separate fields. No
+ * plugin runs, so `query` must give each column its camelCase name.
  */
-export async function executePrepared<Row>(
-  db: Kysely<DB>,
-  query: Compilable<Row> | RawBuilder<Row>,
-): Promise<Row[]> {
-  const compiledQuery = query.compile(db);
+export async function executePrepared<Row>(db: Kysely<DB>, query: RawBuilder<Row>): Promise<Row[]> {
+  const plainDb = db.withoutPlugins();
+  const compiledQuery = sql<{
+    items: Row[];
+  }>`SELECT to_json(${toRowArray(query)}) AS items`.compile(plainDb);
   if (!statementNamesBySql.has(compiledQuery.sql)) {
     statementNamesBySql.set(compiledQuery.sql, `statement_${statementNamesBySql.size}`);
   }
-  return (await db.executeQuery(compiledQuery)).rows;
+  const { rows } = await plainDb.executeQuery(compiledQuery);
+  return rows[0]?.items ?? [];
+}
+
+/** The rows of `query`, in order, as one SQL array. */
+export function toRowArray<Row>(query: RawBuilder<Row>): RawBuilder<Row[]> {
+  return sql`ARRAY(SELECT item FROM (${query}) AS item)`;
 }
 
 /** Passes the names given by `executePrepared` to pg, for which Kysely has no option. */

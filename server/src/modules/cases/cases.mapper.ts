@@ -1,4 +1,5 @@
-import type { Selectable, Selection } from 'kysely';
+import { snakeCase } from 'es-toolkit';
+import { sql, type Selectable, type Selection } from 'kysely';
 import type { Cases, DB } from '../../db/tables.js';
 import type { Case, CaseSummary } from './cases.schemas.js';
 import { getDefaultCoverScene } from './coverScenes.js';
@@ -20,6 +21,13 @@ export const CASE_SUMMARY_COLUMNS = [
   'cases.coverScene',
   'cases.photoIds',
 ] as const;
+
+/** The same columns for an SQL template, each as in `cases.access_lat AS "accessLat"`. */
+export const CASE_SUMMARY_SELECT_LIST = sql.raw(
+  CASE_SUMMARY_COLUMNS.map((column) => column.replace('cases.', ''))
+    .map((name) => `cases.${snakeCase(name)} AS "${name}"`)
+    .join(),
+);
 
 export type CaseSummaryRow = Selection<DB, 'cases', (typeof CASE_SUMMARY_COLUMNS)[number]>;
 export type CaseRow = Selectable<Cases> & { authorName: string | null };

@@ -2,8 +2,11 @@ import { sql } from 'kysely';
 import type { BoundingBox } from '../../common/schemas.js';
 import type { Database } from '../../db/database.js';
 import { executePrepared } from '../../db/preparedStatements.js';
-import { subqueryBuilder } from '../../db/subqueries.js';
-import { CASE_SUMMARY_COLUMNS, toCaseSummary } from '../cases/cases.mapper.js';
+import {
+  CASE_SUMMARY_SELECT_LIST,
+  toCaseSummary,
+  type CaseSummaryRow,
+} from '../cases/cases.mapper.js';
 import { categorySchema, type CaseSummary, type Category } from '../cases/cases.schemas.js';
 import { isInBoundingBox, matchesCaseFilter } from './caseConditions.js';
 import type { CaseCluster, CaseFilter } from './discovery.schemas.js';
@@ -20,29 +23,25 @@ const commonestCategory = sql.raw<Category>(`
   ('{${categorySchema.options.join(',')}}'::category[])
   [array_position(ARRAY[${CATEGORY_COUNTS_SQL}], greatest(${CATEGORY_COUNTS_SQL}))]`);
 
+/** Reads each column in index order, which needs no sort. Positions are rounded to about 10 cm. */
 export function findOccupiedCells(
   db: Database,
   grid: Grid,
   { categories, accessType }: CaseFilter,
 ): Promise<OccupiedCell[]> {
-  let query = db
-    .selectFrom('mapCells')
-    .select([
-      'cellX',
-      'cellY',
-      sql<number>`sum(case_count)`.as('caseCount'),
-      sql<number>`sum(lat_sum) / sum(case_count)`.as('lat'),
-      sql<number>`sum(lng_sum) / sum(case_count)`.as('lng'),
-      commonestCategory.as('category'),
-    ])
-    .where(
-      sql<boolean>`
-      level = ${grid.level} AND cell_x = ANY (${grid.columns})
-      AND cell_y BETWEEN ${grid.minCellY} AND ${grid.maxCellY} AND case_count > 0`,
-    )
-    .groupBy(['cellX', 'cellY']);
-  if (categories?.length) query = query.where(sql<boolean>`category = ANY (${categories})`);
-  if (accessType) query = query.where('isAnyTime', '=', true);
+  const query = sql<OccupiedCell>`
+    SELECT x AS "cellX", totals.* FROM unnest(${grid.columns}::integer[]) AS x
+    CROSS JOIN LATERAL (
+      SELECT cell_y AS "cellY", sum(case_count) AS "caseCount", ${commonestCategory} AS category,
+        round(1e6 * sum(lat_sum) / sum(case_count)) / 1e6 AS lat,
+        round(1e6 * sum(lng_sum) / sum(case_count)) / 1e6 AS lng
+      FROM map_cells
+      WHERE level = ${grid.level} AND cell_x = x
+        AND cell_y BETWEEN ${grid.minCellY} AND ${grid.maxCellY} AND case_count > 0
+        AND ${categories?.length ? sql`category = ANY (${categories})` : sql`true`}
+        AND ${accessType ? sql`is_any_time` : sql`true`}
+      GROUP BY cell_y
+    ) AS totals`;
   return executePrepared(db, query);
 }
 
@@ -52,12 +51,10 @@ export async function findCasesInBox(
   filter: CaseFilter,
   limit: number,
 ): Promise<CaseSummary[]> {
-  const query = db
-    .selectFrom('cases')
-    .select(CASE_SUMMARY_COLUMNS)
-    .where(matchesCaseFilter(filter))
-    .where(isInBoundingBox(bbox))
-    .limit(limit);
+  const query = sql<CaseSummaryRow>`
+    SELECT ${CASE_SUMMARY_SELECT_LIST} FROM cases
+    WHERE ${matchesCaseFilter(filter)} AND ${isInBoundingBox(bbox)}
+    LIMIT ${limit}`;
   return (await executePrepared(db, query)).map(toCaseSummary);
 }
 
@@ -74,23 +71,16 @@ export async function findOneCasePerCell(
     y: cell.cellY,
     ...getCellBounds(cell, level),
   }));
-  const caseInCell = subqueryBuilder
-    .selectFrom('cases')
-    .select(CASE_SUMMARY_COLUMNS)
-    .where(matchesCaseFilter(filter))
-    .where(
-      sql<boolean>`
-      map_point && ST_MakeLine(project_to_map(west, south), project_to_map(east, north))
-      AND get_cell_index(ST_X(map_point), level) = x
-      AND get_cell_index(ST_Y(map_point), level) = y`,
-    )
-    .limit(sql.lit(1));
-  const cellTable = sql`(
-    SELECT * FROM json_to_recordset(${JSON.stringify(cellRecords)})
-      AS (level integer, x integer, y integer, west float8, south float8, east float8, north float8))`;
-  const query = db
-    .selectFrom(cellTable.as('cells'))
-    .crossJoinLateral(caseInCell.as('pins'))
-    .selectAll('pins');
+  const query = sql<CaseSummaryRow>`
+    SELECT pins.* FROM json_to_recordset(${JSON.stringify(cellRecords)})
+      AS (level integer, x integer, y integer, west float8, south float8, east float8, north float8)
+    CROSS JOIN LATERAL (
+      SELECT ${CASE_SUMMARY_SELECT_LIST} FROM cases
+      WHERE ${matchesCaseFilter(filter)}
+        AND map_point && ST_MakeLine(project_to_map(west, south), project_to_map(east, north))
+        AND get_cell_index(ST_X(map_point), level) = x
+        AND get_cell_index(ST_Y(map_point), level) = y
+      LIMIT 1
+    ) AS pins`;
   return (await executePrepared(db, query)).map(toCaseSummary);
 }

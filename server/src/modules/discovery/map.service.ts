@@ -1,4 +1,4 @@
-import { round, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import type { Database } from '../../db/database.js';
 import type { CaseCluster, CaseFilter, MapMarkers, MapQuery } from './discovery.schemas.js';
 import {
@@ -8,9 +8,6 @@ import {
   type OccupiedCell,
 } from './map.repository.js';
 import { chooseGrid, getCellBounds, isInnerCell } from './mapGrid.js';
-
-// About 10 cm. More digits would only lengthen the response.
-const COORDINATE_DECIMAL_COUNT = 6;
 
 /**
  * Returns a pin for each case if `bbox` holds at most `limit`. Otherwise returns a marker for each
@@ -47,12 +44,7 @@ export async function getCellMarkers(
 }
 
 function toCluster(cell: OccupiedCell, level: number): CaseCluster {
+  const { lat, lng, caseCount, category } = cell;
   const { west, south, east, north } = getCellBounds(cell, level);
-  return {
-    lat: round(cell.lat, COORDINATE_DECIMAL_COUNT),
-    lng: round(cell.lng, COORDINATE_DECIMAL_COUNT),
-    caseCount: cell.caseCount,
-    category: cell.category,
-    bbox: [west, south, east, north],
-  };
+  return { lat, lng, caseCount, category, bbox: [west, south, east, north] };
 }

@@ -1,19 +1,15 @@
-import {
-  sql,
-  type Expression,
-  type RawBuilder,
-  type SelectQueryBuilder,
-  type SqlBool,
-} from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { METERS_PER_MILE, splitAtAntimeridian } from '../../common/geo.js';
 import { createPage, type Page } from '../../common/pagination.js';
 import type { BoundingBox } from '../../common/schemas.js';
 import type { Database } from '../../db/database.js';
 import { toGeography } from '../../db/geography.js';
 import { executePrepared } from '../../db/preparedStatements.js';
-import { subqueryBuilder } from '../../db/subqueries.js';
-import type { DB } from '../../db/tables.js';
-import { CASE_SUMMARY_COLUMNS, toCaseSummary, type CaseSummaryRow } from '../cases/cases.mapper.js';
+import {
+  CASE_SUMMARY_SELECT_LIST,
+  toCaseSummary,
+  type CaseSummaryRow,
+} from '../cases/cases.mapper.js';
 import type { CaseSummary } from '../cases/cases.schemas.js';
 import { isInBoundingBox, matchesCaseFilter } from './caseConditions.js';
 import { getCircleBounds, getScaleRatio } from './circleBounds.js';
@@ -28,14 +24,12 @@ import type {
 export const PAGE_SIZE = 50;
 const ROW_LIMIT = sql.lit(PAGE_SIZE + 1);
 
-type NearestRow = CaseSummaryRow & { distance: number };
-type IndexScan = SelectQueryBuilder<DB, 'cases', NearestRow>;
-type MergedScans = SelectQueryBuilder<DB & { nearest: NearestRow }, 'nearest', NearestRow>;
+export type NearestRow = CaseSummaryRow & { distance: number };
 
 /** What one nearest-first scan of the map index can cover. */
 interface ScanScope {
-  matchesFilter: Expression<SqlBool>;
-  isInBox: Expression<SqlBool>;
+  matchesFilter: RawBuilder<SqlBool>;
+  isInBox: RawBuilder<SqlBool>;
   mapCenter: RawBuilder<string>;
 }
 
@@ -54,11 +48,10 @@ export async function findNearbyCases(db: Database, query: NearbyQuery): Promise
         SELECT map_point <-> ${scope.mapCenter} AS map_distance FROM cases
         WHERE ${scope.matchesFilter} AND ${isAfterCursor(distance, query.cursor)}
         ORDER BY map_distance LIMIT ${ROW_LIMIT}) AS page_in_map_order)`;
-    return createIndexScan(scope, distance, query.cursor).where(
-      sql<SqlBool>`ST_DWithin(map_point, ${scope.mapCenter}, ${maxMapDistance})`,
-    );
+    return sql<NearestRow>`${selectInScope(scope, distance, query.cursor)}
+      AND ST_DWithin(map_point, ${scope.mapCenter}, ${maxMapDistance})`;
   });
-  const rows = await executePrepared(db, mergeIndexScans(db, scans));
+  const rows = await executePrepared(db, mergeScans(scans));
   return toNearbyPage(rows.filter((row) => row.distance <= radiusM));
 }
 
@@ -76,13 +69,13 @@ export async function findCasesInView(
   query: InViewQuery,
 ): Promise<Page<CaseSummary>> {
   // An id tie-break here would replace the nearest-first index scan with a sort of every match.
-  const scans = getScanScopes(query.bbox, query).map((scope) =>
-    createIndexScan(scope, sql`map_point <-> ${scope.mapCenter}`, query.cursor)
-      .orderBy('distance')
-      .fetch(PAGE_SIZE + 1, 'with ties'),
-  );
+  const scans = getScanScopes(query.bbox, query).map((scope) => {
+    const distance = sql<number>`map_point <-> ${scope.mapCenter}`;
+    return sql<NearestRow>`${selectInScope(scope, distance, query.cursor)}
+      ORDER BY distance FETCH FIRST ${ROW_LIMIT} ROWS WITH TIES`;
+  });
   // Not prepared, because the best plan depends on the size of the box.
-  const rows = await mergeIndexScans(db, scans).execute();
+  const { rows } = await mergeScans(scans).execute(db);
   const { items, nextCursor } = createPage(rows, PAGE_SIZE, toCursor);
   return { items: items.map(toCaseSummary), nextCursor };
 }
@@ -108,27 +101,24 @@ function getMapCenter(bbox: BoundingBox, part: BoundingBox): RawBuilder<string> 
   return sql`project_to_map(${(west + east) / 2}, ${(bbox.south + bbox.north) / 2})`;
 }
 
-function createIndexScan(
+function selectInScope(
   { matchesFilter, isInBox }: ScanScope,
   distance: RawBuilder<number>,
   cursor: DistanceCursor | undefined,
-): IndexScan {
-  return subqueryBuilder
-    .selectFrom('cases')
-    .select([...CASE_SUMMARY_COLUMNS, distance.as('distance')])
-    .where(sql<SqlBool>`${matchesFilter} AND ${isInBox} AND ${isAfterCursor(distance, cursor)}`);
+): RawBuilder<NearestRow> {
+  return sql`
+    SELECT ${CASE_SUMMARY_SELECT_LIST}, ${distance} AS distance FROM cases
+    WHERE ${matchesFilter} AND ${isInBox} AND ${isAfterCursor(distance, cursor)}`;
 }
 
-function mergeIndexScans(db: Database, scans: IndexScan[]): MergedScans {
-  return db
-    .selectFrom(sql<NearestRow>`(${sql.join(scans, sql` UNION ALL `)})`.as('nearest'))
-    .selectAll()
-    .orderBy('distance')
-    .orderBy('id')
-    .limit(ROW_LIMIT);
+function mergeScans(scans: RawBuilder<NearestRow>[]): RawBuilder<NearestRow> {
+  const subqueries = scans.map((scan) => sql`(${scan})`);
+  return sql`
+    SELECT * FROM (${sql.join(subqueries, sql` UNION ALL `)}) AS nearest
+    ORDER BY distance, id LIMIT ${ROW_LIMIT}`;
 }
 
-function isAfterCursor(distance: RawBuilder<number>, cursor?: DistanceCursor): Expression<SqlBool> {
+function isAfterCursor(distance: RawBuilder<number>, cursor?: DistanceCursor): RawBuilder<SqlBool> {
   return cursor ? sql`(${distance}, cases.id) > (${cursor.distance}, ${cursor.id})` : sql`true`;
 }
 

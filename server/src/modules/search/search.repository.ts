@@ -1,9 +1,12 @@
-// Written as SQL templates, because the query builder took a quarter of each request's time.
-import { snakeCase, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.js';
-import { executePrepared } from '../../db/preparedStatements.js';
-import { CASE_SUMMARY_COLUMNS, toCaseSummary, type CaseSummaryRow } from '../cases/cases.mapper.js';
+import { executePrepared, toRowArray } from '../../db/preparedStatements.js';
+import {
+  CASE_SUMMARY_SELECT_LIST,
+  toCaseSummary,
+  type CaseSummaryRow,
+} from '../cases/cases.mapper.js';
 import type { CaseSummary } from '../cases/cases.schemas.js';
 import { PLACE_COLUMNS } from '../places/places.repository.js';
 import type { Place } from '../places/places.schemas.js';
@@ -25,8 +28,7 @@ const RESULT_LIMIT = sql.lit(MAX_RESULT_COUNT);
 // Bounds the sort, so that a common word costs the same in a catalog of any size.
 const CANDIDATE_LIMIT = sql.lit(50);
 
-const PLACE_COLUMN_LIST = sql.raw(PLACE_COLUMNS.join());
-const CASE_COLUMN_LIST = sql.raw(CASE_SUMMARY_COLUMNS.join().replace(/\w+/g, snakeCase));
+export const PLACE_SELECT_LIST = sql.raw(PLACE_COLUMNS.join());
 
 /**
  * One statement, because a round trip costs more than a subquery. The word prefixes of titles are
@@ -41,8 +43,8 @@ export async function findPrefixMatches(
   const query = sql<{ places: Place[]; cases: CaseSummaryRow[] }>`
     WITH prefix_matches AS MATERIALIZED (
       SELECT ${concatenateRows(caseTerms.map(selectCasesByPrefix))} AS items)
-    SELECT ${concatenateRows([selectPlacesByWordPrefix(placeTerms)])} AS places,
-      CASE WHEN jsonb_array_length(items) = ${sql.lit(MAX_RESULT_COUNT * caseTerms.length)}
+    SELECT ${toRowArray(selectPlacesByWordPrefix(placeTerms))} AS places,
+      CASE WHEN cardinality(items) = ${sql.lit(MAX_RESULT_COUNT * caseTerms.length)}
         THEN items ELSE items || ${concatenateRows(wordPrefixQueries)} END AS cases
     FROM prefix_matches`;
   const [{ places = [], cases = [] } = {}] = await executePrepared(db, query);
@@ -53,7 +55,7 @@ export async function findPrefixMatches(
 export function findSimilarPlaces(db: Database, term: SearchTerm): Promise<Place[]> {
   // Rounding makes near-equal similarities tie, so that population decides between them.
   const query = sql<Place>`
-    SELECT ${PLACE_COLUMN_LIST} FROM places
+    SELECT ${PLACE_SELECT_LIST} FROM places
     WHERE ${matchesAnyTerm([term], resemblesText)}
     ORDER BY round(similarity(search_text, ${normalizeText(term.text)}) * 5) DESC, population DESC
     LIMIT ${RESULT_LIMIT}`;
@@ -72,7 +74,7 @@ export function findSimilarCases(db: Database, term: SearchTerm): Promise<CaseSu
 /** Ranks whole names, then prefixes, then word prefixes, and larger places first within each. */
 function selectPlacesByWordPrefix(terms: SearchTerm[]): RawBuilder<Place> {
   return sql`
-    SELECT ${PLACE_COLUMN_LIST} FROM places
+    SELECT ${PLACE_SELECT_LIST} FROM places
     WHERE ${matchesAnyTerm(terms, hasWordPrefixes)}
     ORDER BY ${matchesAnyTerm(terms, equalsText)} DESC,
       ${matchesAnyTerm(terms, startsWithText)} DESC, population DESC, search_text
@@ -98,14 +100,10 @@ function selectMatchingCases(
   condition: TextCondition,
 ): RawBuilder<CaseSummaryRow> {
   return sql`
-    SELECT ${CASE_COLUMN_LIST}, search_text FROM cases
+    SELECT ${CASE_SUMMARY_SELECT_LIST}, search_text FROM cases
     WHERE status = 'approved' AND ${matchesAnyTerm([term], condition)}`;
 }
 
-/** The rows of `queries`, in order, as one JSON array. */
 function concatenateRows<Row>(queries: RawBuilder<Row>[]): RawBuilder<Row[]> {
-  const arrays = queries.map(
-    (query) => sql`to_jsonb(ARRAY(SELECT matches FROM (${query}) AS matches))`,
-  );
-  return sql`${sql.join(arrays, sql` || `)}`;
+  return sql`${sql.join(queries.map(toRowArray), sql` || `)}`;
 }
