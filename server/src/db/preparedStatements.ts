@@ -15,14 +15,13 @@ const statementNamesBySql = new Map<string, string>();
  * Connections keep every statement, so `query` must have few possible SQL texts. Write a value that
  * decides the plan, such as a LIMIT or the condition of a partial index, as a literal.
  *
- * The rows arrive as one JSON array, which parses several times faster than separate fields. No
- * plugin runs, so `query` must give each column its camelCase name.
+ * The rows arrive as one JSON array, which parses faster than separate fields. No plugin runs, so
+ * `query` must give each column its camelCase name.
  */
 export async function executePrepared<Row>(db: Kysely<DB>, query: RawBuilder<Row>): Promise<Row[]> {
   const plainDb = db.withoutPlugins();
-  const compiledQuery = sql<{
-    items: Row[];
-  }>`SELECT to_json(${toRowArray(query)}) AS items`.compile(plainDb);
+  const jsonQuery = sql<{ items: Row[] }>`SELECT to_json(${toRowArray(query)}) AS items`;
+  const compiledQuery = jsonQuery.compile(plainDb);
   if (!statementNamesBySql.has(compiledQuery.sql)) {
     statementNamesBySql.set(compiledQuery.sql, `statement_${statementNamesBySql.size}`);
   }

@@ -67,6 +67,25 @@ describe('shouldPublish', () => {
     expect(await selectAllDrafts(db)).toEqual([]);
   });
 
+  it('gives each published row of a mixed file its own nearest town', async () => {
+    await createTestPlaces(db, [
+      { name: 'Henderson', state: 'WV', ...TEST_POINT },
+      { name: 'Lucasville', state: 'OH', ...TEST_POINT, lng: -83 },
+    ]);
+    const rows = [
+      { ...DRAFT_ROW, title: 'Draft' },
+      { ...COMPLETE_ROW, title: 'East' },
+      { ...COMPLETE_ROW, title: 'West', lng: -83, accessLng: -83 },
+    ];
+
+    await importRows(db, rows, PUBLISH);
+
+    expect(await selectAllCases(db)).toMatchObject([
+      { title: 'East', locality: 'Henderson, WV' },
+      { title: 'West', locality: 'Lucasville, OH' },
+    ]);
+  });
+
   it('keeps a row with an unknown category as a draft of the default category', async () => {
     await importRows(db, [{ ...COMPLETE_ROW, category: 'watermill' }], {
       ...PUBLISH,

@@ -1,14 +1,19 @@
 import { getDistanceM, METERS_PER_MILE } from '../../common/geo.js';
 import type { Coordinates } from '../../common/schemas.js';
 import type { Database } from '../../db/database.js';
-import { findNearestTown } from '../places/places.repository.js';
+import { findNearestTowns } from '../places/places.repository.js';
+import type { Place } from '../places/places.schemas.js';
 
 const MAX_IN_TOWN_DISTANCE_MI = 15;
 const MAX_REFERENCE_DISTANCE_MI = 100;
 
-/** Returns "Rachel, NV", farther out "40 mi from Rachel, NV", and beyond that the coordinates. */
 export async function getLocality(db: Database, point: Coordinates): Promise<string> {
-  const town = await findNearestTown(db, point);
+  const [town] = await findNearestTowns(db, [point]);
+  return formatLocality(point, town);
+}
+
+/** Returns "Rachel, NV", farther out "40 mi from Rachel, NV", and beyond that the coordinates. */
+export function formatLocality(point: Coordinates, town: Place | undefined): string {
   if (!town) return formatCoordinates(point);
 
   const townName = `${town.name}, ${town.state}`;

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../db/database.js';
 import { DUPLICATE_RADIUS_M } from '../submissions/duplicates.repository.js';
 import type { ValidRow } from './importPlan.js';
@@ -17,27 +17,18 @@ export async function lockImports(transaction: Database): Promise<void> {
   await sql`LOCK TABLE imported_rows IN SHARE ROW EXCLUSIVE MODE`.execute(transaction);
 }
 
-/** Returns one lookup for each of `rows`, in their order. */
+/** Returns one lookup for each of `rows`, which must be in the file's order. */
 export async function findStoredOriginals(
   db: Database,
   rows: ValidRow[],
 ): Promise<OriginalLookup[]> {
-  const input = rows.map(({ id, fields: { title, lat, lng } }, index) => ({
-    index,
-    id,
-    title,
-    lat,
-    lng,
-  }));
   const isNearby = sql`
     lat BETWEEN input.lat - ${DUPLICATE_LATITUDE_SPAN} AND input.lat + ${DUPLICATE_LATITUDE_SPAN}
     AND ST_DWithin(ST_Point(lng, lat, 4326)::geography, input.point, ${DUPLICATE_RADIUS_M}, false)`;
   // Unpublished cases count, so that an import cannot put an unsafe case back on the map.
   const result = await sql<OriginalLookup>`
     WITH input AS MATERIALIZED (
-      SELECT *, get_title_key(title) AS title_key, ST_Point(lng, lat, 4326)::geography AS point
-      FROM json_to_recordset(${JSON.stringify(input)})
-        AS (index integer, id uuid, title text, lat float8, lng float8)
+      SELECT *, ST_Point(lng, lat, 4326)::geography AS point FROM (${selectRows(rows)}) AS file_rows
     )
     SELECT title_key, (
       SELECT 'case ' || id FROM cases WHERE id = input.id
@@ -51,7 +42,7 @@ export async function findStoredOriginals(
       LIMIT 1
     ) AS stored_original
     FROM input
-    ORDER BY index`.execute(db);
+    ORDER BY input.row_number`.execute(db);
   return result.rows;
 }
 
@@ -60,18 +51,26 @@ export async function insertImportedRows(
   fileName: string,
   rows: ValidRow[],
 ): Promise<void> {
-  const values = rows.map(({ id, rowNumber, fields: { title, lat, lng } }) => ({
-    id,
-    titleKey: sql<string>`get_title_key(${title})`,
-    lat,
-    lng,
-    fileName,
-    rowNumber,
-  }));
-  await db.insertInto('importedRows').values(values).execute();
+  await sql`
+    INSERT INTO imported_rows (id, title_key, lat, lng, row_number, file_name)
+    SELECT *, ${fileName} FROM (${selectRows(rows)}) AS file_rows`.execute(db);
 }
 
 /** Updates the planner's statistics, and merges the pending lists of the search indexes. */
 export async function vacuumImportTables(db: Database): Promise<void> {
   await sql`VACUUM (ANALYZE, SKIP_LOCKED) imported_rows, case_drafts, cases`.execute(db);
+}
+
+function selectRows(rows: ValidRow[]): RawBuilder<unknown> {
+  const records = rows.map(({ id, rowNumber, fields: { title, lat, lng } }) => ({
+    id,
+    title,
+    lat,
+    lng,
+    rowNumber,
+  }));
+  return sql`
+    SELECT id, get_title_key(title) AS title_key, lat, lng, "rowNumber" AS row_number
+    FROM json_to_recordset(${JSON.stringify(records)})
+      AS (id uuid, title text, lat float8, lng float8, "rowNumber" integer)`;
 }

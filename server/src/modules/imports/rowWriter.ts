@@ -1,10 +1,12 @@
+import { sortBy } from 'es-toolkit';
 import type { Insertable } from 'kysely';
 import { splitIntoBatches } from '../../db/batches.js';
 import type { Database } from '../../db/database.js';
 import type { CaseDrafts, Cases } from '../../db/tables.js';
 import { insertCases } from '../cases/cases.repository.js';
-import { getLocality } from '../cases/locality.js';
+import { formatLocality } from '../cases/locality.js';
 import { insertDrafts } from '../drafts/drafts.repository.js';
+import { findNearestTowns } from '../places/places.repository.js';
 import type { ValidRow } from './importPlan.js';
 import { insertImportedRows } from './imports.repository.js';
 
@@ -14,7 +16,9 @@ export async function writeRows(
   rows: ValidRow[],
   onBatchEnd: (rowCount: number) => void,
 ): Promise<void> {
-  for (const batch of splitIntoBatches(rows)) {
+  // Drafts keep the file's order. Cases go west to east, so that a batch updates few map cells.
+  const orderedRows = sortBy(rows, [({ form }) => form?.lng ?? 0]);
+  for (const batch of splitIntoBatches(orderedRows)) {
     await insertImportedRows(transaction, fileName, batch);
     await insertDrafts(transaction, batch.filter(({ form }) => !form).map(toDraftRow));
     await insertCases(transaction, await buildCaseRows(transaction, batch));
@@ -28,20 +32,22 @@ function toDraftRow({ id, fields }: ValidRow): Insertable<CaseDrafts> {
 }
 
 async function buildCaseRows(db: Database, rows: ValidRow[]): Promise<Insertable<Cases>[]> {
-  const caseRows: Insertable<Cases>[] = [];
-  for (const { id, fields, form } of rows) {
-    if (!form) continue;
+  const publishedRows = rows.flatMap(({ id, fields, form }) =>
+    form ? [{ id, fields, form }] : [],
+  );
+  const points = publishedRows.map(({ fields }) => fields);
+  const towns = await findNearestTowns(db, points);
+  return publishedRows.map(({ id, fields, form }, index) => {
     const { lorepikeId, ...columns } = fields;
-    caseRows.push({
+    return {
       ...columns,
       ...form,
       id,
-      locality: fields.locality ?? (await getLocality(db, fields)),
+      locality: fields.locality ?? formatLocality(fields, towns[index]),
       // An access check is a moderator's change, which seeding must not undo.
       moderatedAt: fields.accessCheckedAt,
       status: 'approved',
       source: 'imported',
-    });
-  }
-  return caseRows;
+    };
+  });
 }

@@ -2,20 +2,26 @@ import { sql, type Insertable } from 'kysely';
 import type { Coordinates } from '../../common/schemas.js';
 import { splitIntoBatches } from '../../db/batches.js';
 import type { Database } from '../../db/database.js';
-import { toGeography } from '../../db/geography.js';
 import type { Places, ZipCodes } from '../../db/tables.js';
 import type { Place } from './places.schemas.js';
 
 export const PLACE_COLUMNS = ['kind', 'name', 'state', 'lat', 'lng'] as const;
+export const PLACE_SELECT_LIST = sql.raw(PLACE_COLUMNS.join());
 
-export function findNearestTown(db: Database, point: Coordinates): Promise<Place | undefined> {
-  return db
-    .selectFrom('places')
-    .select(PLACE_COLUMNS)
-    .where('kind', '=', 'town')
-    .orderBy(sql`point <-> ${toGeography(point)}`)
-    .limit(1)
-    .executeTakeFirst();
+/** Returns one town for each of `points`, in their order, or none if no places are loaded. */
+export async function findNearestTowns(db: Database, points: Coordinates[]): Promise<Place[]> {
+  const { rows } = await sql<Place>`
+    SELECT town.*
+    FROM unnest(${points.map(({ lng }) => lng)}::float8[], ${points.map(({ lat }) => lat)}::float8[])
+      WITH ORDINALITY AS input (lng, lat, index)
+    CROSS JOIN LATERAL (
+      SELECT ${PLACE_SELECT_LIST} FROM places
+      WHERE kind = 'town'
+      ORDER BY point <-> ST_Point(input.lng, input.lat, 4326)::geography
+      LIMIT 1
+    ) AS town
+    ORDER BY index`.execute(db);
+  return rows;
 }
 
 export async function findZipCode(db: Database, code: string): Promise<Place | undefined> {

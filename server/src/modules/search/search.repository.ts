@@ -8,7 +8,7 @@ import {
   type CaseSummaryRow,
 } from '../cases/cases.mapper.js';
 import type { CaseSummary } from '../cases/cases.schemas.js';
-import { PLACE_COLUMNS } from '../places/places.repository.js';
+import { PLACE_SELECT_LIST } from '../places/places.repository.js';
 import type { Place } from '../places/places.schemas.js';
 import type { SearchResults } from './search.schemas.js';
 import type { SearchTerm } from './searchTerms.js';
@@ -27,8 +27,6 @@ export const MAX_RESULT_COUNT = 8;
 const RESULT_LIMIT = sql.lit(MAX_RESULT_COUNT);
 // Bounds the sort, so that a common word costs the same in a catalog of any size.
 const CANDIDATE_LIMIT = sql.lit(50);
-
-export const PLACE_SELECT_LIST = sql.raw(PLACE_COLUMNS.join());
 
 /**
  * One statement, because a round trip costs more than a subquery. The word prefixes of titles are
