@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const SETUP_DIRECTORY = '<rootDir>/__tests__/support/setup';
 
 /** Name prefixes of the packages that ship only ES modules, JSX or TypeScript. */
@@ -32,8 +34,8 @@ module.exports = {
   ],
   globalSetup: `${SETUP_DIRECTORY}/globalSetup.js`,
   globalTeardown: `${SETUP_DIRECTORY}/globalTeardown.js`,
-  // Tests wait on the server for a third of their time. The default leaves one core unused.
-  maxWorkers: '100%',
+  // Each worker has a server with its own pools, and PostgreSQL allows 100 connections by default.
+  maxWorkers: Math.min(availableParallelism(), 6),
   // A worker's heap grows with each file, and a large one outlasts Jest's 500 ms exit timeout.
   workerIdleMemoryLimit: '600MB',
   // With an empty cache, a file's first test also pays for compiling what it renders.

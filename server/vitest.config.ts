@@ -1,9 +1,12 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     globalSetup: 'test/support/globalSetup.ts',
+    // A file can run two servers, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(availableParallelism(), 3),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
