@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { MapView, ShapeSource } from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
@@ -60,6 +61,7 @@ function matchViewportAt({ lat, lng }: typeof ROSWELL) {
   return expect.objectContaining({ center: { lat: expect.closeTo(lat, 6), lng } });
 }
 
+beforeAll(() => Ionicons.loadFont());
 beforeEach(() => jest.mocked(useReducedMotion).mockReturnValue(false));
 
 describe('mounting', () => {
