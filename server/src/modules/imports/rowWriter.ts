@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy, zipObject } from 'es-toolkit';
 import type { Insertable } from 'kysely';
 import { splitIntoBatches } from '../../db/batches.js';
 import type { Database } from '../../db/database.js';
@@ -7,6 +7,7 @@ import { insertCases } from '../cases/cases.repository.js';
 import { formatLocality } from '../cases/locality.js';
 import { insertDrafts } from '../drafts/drafts.repository.js';
 import { findNearestTowns } from '../places/places.repository.js';
+import type { Place } from '../places/places.schemas.js';
 import type { ValidRow } from './importPlan.js';
 import { insertImportedRows } from './imports.repository.js';
 
@@ -32,22 +33,27 @@ function toDraftRow({ id, fields }: ValidRow): Insertable<CaseDrafts> {
 }
 
 async function buildCaseRows(db: Database, rows: ValidRow[]): Promise<Insertable<Cases>[]> {
-  const publishedRows = rows.flatMap(({ id, fields, form }) =>
-    form ? [{ id, fields, form }] : [],
-  );
-  const points = publishedRows.map(({ fields }) => fields);
-  const towns = await findNearestTowns(db, points);
-  return publishedRows.map(({ id, fields, form }, index) => {
+  const townsByRowId = await findMissingTowns(db, rows);
+  return rows.flatMap(({ id, fields, form }) => {
+    if (!form) return [];
     const { lorepikeId, ...columns } = fields;
     return {
       ...columns,
       ...form,
       id,
-      locality: fields.locality ?? formatLocality(fields, towns[index]),
+      locality: fields.locality ?? formatLocality(fields, townsByRowId[id]),
       // An access check is a moderator's change, which seeding must not undo.
       moderatedAt: fields.accessCheckedAt,
       status: 'approved',
       source: 'imported',
     };
   });
+}
+
+/** Returns, by row id, the nearest town of each published row that has no locality of its own. */
+async function findMissingTowns(db: Database, rows: ValidRow[]): Promise<Record<string, Place>> {
+  const lookupRows = rows.filter(({ fields, form }) => form && fields.locality === undefined);
+  const rowIds = lookupRows.map(({ id }) => id);
+  const points = lookupRows.map(({ fields }) => fields);
+  return zipObject(rowIds, await findNearestTowns(db, points));
 }
